@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
+import { Color } from './theme.js';
 
-const BACKGROUND_COLOR = '#1B1B1B';
 const APPLICATION_ID = 'app.pushrod.mobile';
 
 // Firebase comes from CocoaPods: with Swift Package Manager, Crashlytics' build phase looks for
@@ -28,7 +28,7 @@ export default {
   version: '1.0.0',
   icon: './assets/icon.png',
   userInterfaceStyle: 'dark',
-  backgroundColor: BACKGROUND_COLOR,
+  backgroundColor: Color.background,
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
@@ -39,7 +39,7 @@ export default {
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
-      backgroundColor: BACKGROUND_COLOR,
+      backgroundColor: Color.background,
     },
     googleServicesFile: androidFirebaseFile,
   },
@@ -47,13 +47,13 @@ export default {
     bundler: 'metro',
     output: 'single',
     favicon: './assets/favicon.png',
-    themeColor: BACKGROUND_COLOR,
+    themeColor: Color.background,
   },
   plugins: [
     'expo-secure-store',
     [
       'expo-splash-screen',
-      { image: './assets/splash.png', imageWidth: 160, backgroundColor: BACKGROUND_COLOR },
+      { image: './assets/splash.png', imageWidth: 160, backgroundColor: Color.background },
     ],
     ...(androidFirebaseFile || iosFirebaseFile ? FIREBASE_PLUGINS : []),
   ],

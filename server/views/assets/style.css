@@ -22,7 +22,8 @@
   --accent: #ffb267;
   --on-accent: #211d1d;
   --error: #ff6b6b;
-  --error-tint: #ff6b6b1a;
+  --error-surface: #3a2424;
+  --inactive: #857f7f;
 }
 
 * {
@@ -113,7 +114,7 @@ input,
 }
 
 input {
-  border: 1px solid var(--control);
+  border: 1px solid var(--inactive);
   background: var(--background);
   color: var(--text);
   caret-color: var(--accent);
@@ -134,7 +135,7 @@ input[aria-invalid='true'] {
 .banner {
   padding: 12px 14px;
   border-radius: 14px;
-  background: var(--error-tint);
+  background: var(--error-surface);
 }
 
 .button {
