@@ -1,0 +1,34 @@
+/** Keeps a manual move from running late, twice or after a newer command. */
+export function createCommandHandler({ time, motor, scheduler }) {
+  let highestSequence = -1;
+
+  function executeStop({ deadline }) {
+    const move = motor.getMove();
+    if (!move) return null;
+    if (move.isAutomatic && time.getTime(move.startUptime) > deadline) return 'expired';
+    scheduler.overrideTimers();
+    motor.endMove();
+    return null;
+  }
+
+  function executeMove({ kind, targetPct, sequence, deadline }) {
+    if (time.mayHavePassed(deadline)) return 'expired';
+    if (sequence < highestSequence) return 'superseded';
+    scheduler.overrideTimers();
+    motor.startMove({ kind, targetPct, isAutomatic: false });
+    return null;
+  }
+
+  return {
+    executeCommand(command) {
+      if (command.sequence === highestSequence) return null;
+      highestSequence = Math.max(highestSequence, command.sequence);
+      const execute = command.kind === 'stop' ? executeStop : executeMove;
+      return { failureReason: execute(command) };
+    },
+
+    resetSequence() {
+      highestSequence = -1;
+    },
+  };
+}
