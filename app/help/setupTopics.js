@@ -39,15 +39,18 @@ export const SETUP_TOPICS = {
     <p class="caution">Stay by the actuator, keep hands and animals clear, and be ready to press
       Stop. The actuator must have limit switches that stop it at both ends.</p>
     <ol>
-      <li>In <b>Settings</b>, first raise both <b>Full-stroke time</b> and <b>Maximum run time</b>
-        to ${LIMITS.strokeTimeS.max} seconds, and save. Otherwise the motor stops early.</li>
+      <li>Switch off the unit’s events and timers, if it has any.</li>
+      <li>In <b>Settings</b>, raise both <b>Full-stroke time</b> and <b>Maximum run time</b> to
+        ${LIMITS.strokeTimeS.max} seconds, and save. Otherwise the motor stops early.</li>
       <li>On <b>Control</b>, press <b>Retract</b>. When the rod is fully in, press <b>Stop</b>.</li>
       <li>Press <b>Extend</b>, and time the rod until it is fully out. Press <b>Stop</b>.</li>
-      <li>Press <b>Retract</b>. When the rod is fully in again, press <b>Stop</b>.</li>
-      <li>Enter the time you measured as <b>Full-stroke time</b>, rounded up. Set <b>Maximum run
-        time</b> to about twice that, and save.</li>
-      <li>Press <b>Extend</b> and let it finish. The rod should be fully out, at 100%.</li>
-    </ol>`,
+      <li>Enter that time as <b>Full-stroke time</b>, rounded up. Set <b>Maximum run time</b> to
+        about twice as much, and save.</li>
+      <li>Press <b>Extend</b> once more, and wait for <b>Stopped</b> at 100%. The position now
+        matches the rod. Switch your events and timers back on.</li>
+    </ol>
+    <p>An actuator that takes over a minute may still stop before the end. Press the same button
+      again, and add the times up.</p>`,
 
   'Other unit settings': `
     <dl>

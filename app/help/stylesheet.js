@@ -16,7 +16,8 @@ export const STYLESHEET = `
   h2, h3, b { font: inherit; }
   h3, b, dt, summary { color: ${Color.text}; }
   h2 { padding: ${Gap.small}px 0; font-size: ${FontSize.caption}px; }
-  h3 { margin-top: ${Gap.small}px; font-size: ${FontSize.cardTitle}px; }
+  h3 { font-size: ${FontSize.cardTitle}px; }
+  * + h3 { margin-top: ${Gap.small}px; }
   section {
     margin-bottom: ${Gap.large}px;
     border-radius: ${Radius.card}px;

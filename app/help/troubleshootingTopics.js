@@ -10,9 +10,12 @@ export const TROUBLESHOOTING_TOPICS = {
       <dd>The unit has lost its power, Wi-Fi or internet; check them in that order. You see what it
         last reported, and cannot move it from the app.</dd>
       <dt>You are offline</dt>
-      <dd>The app cannot reach the server. You can look, but not change anything. Check your
-        connection; the app recovers by itself.</dd>
-      <dt>Pending sync</dt>
+      <dd>The app cannot reach the server, so units read <b>Status unknown</b>. You can look, but
+        not change anything. Check your connection; the app recovers by itself.</dd>
+      <dt>Pushrod is unavailable right now</dt>
+      <dd>The server has a problem. Your events and timers keep running. If it lasts, tell whoever
+        runs the server.</dd>
+      <dt>Pending sync, or Changes are waiting</dt>
       <dd>Your change is saved, but the unit does not have it yet. Until it reconnects, it follows
         its old settings, events and timers, even ones that you deleted.</dd>
     </dl>
@@ -29,8 +32,10 @@ export const TROUBLESHOOTING_TOPICS = {
       <dt>Acknowledged late</dt>
       <dd>The unit did carry out the command, but its answer was delayed.</dd>
       <dt>Failed</dt>
-      <dd>The move did not start: the unit was offline, the command arrived too late, or a newer
-        command or Stop overtook it. Send it again if you still want it.</dd>
+      <dd>The move did not start, because the unit was offline or the command arrived too late. Send
+        it again if you still want it.</dd>
+      <dt>Cancelled</dt>
+      <dd>Stop or a newer command got there first, so this move did not start.</dd>
     </dl>`,
 
   'What each warning means': `
@@ -39,9 +44,9 @@ export const TROUBLESHOOTING_TOPICS = {
       <dd>The unit is new, or lost power during a move. Press <b>Extend</b> or <b>Retract</b> and
         let it finish. Until then, a move to a position first runs all the way to the nearer
         end.</dd>
-      <dt>Run limit reached</dt>
-      <dd>The motor was stopped short of its target. In <b>Settings</b>, raise <b>Maximum run
-        time</b> above <b>Full-stroke time</b>, then move it again.</dd>
+      <dt>Stopped by the run limit</dt>
+      <dd>The last move ended early. Check that nothing blocks it. In <b>Settings</b>, raise
+        <b>Maximum run time</b> above <b>Full-stroke time</b>, then move it again.</dd>
       <dt>Sensor fault</dt>
       <dd>The unit cannot read the temperature, so <b>no thermostat event fires</b>. Timers and your
         own commands still work. Check the sensor’s cable and plug for damp or damage. The warning

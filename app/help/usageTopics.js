@@ -10,7 +10,8 @@ export const USAGE_TOPICS = {
     </ul>
     <p>It stays where you put it until the next event or timer fires. <b>Recent activity</b> lists
       every move and what caused it.</p>
-    <p>Many small moves can make the position drift. A full Extend or Retract corrects it.</p>
+    <p>Many small moves can make the position drift. Running it fully out and fully in corrects
+      that.</p>
     <p class="caution">The unit cannot tell when something is in the way, and Stop needs a
       connection. Switch off the power before you work on the vent or door.</p>`,
 
