@@ -39,7 +39,7 @@ export function createController({
 
   const { lastRecordTime } = state.recorder;
   const time = createTimeSource({ clock, hasRealTimeClock, lastRecordTime });
-  const recorder = createRecorder({ state, time, storage, createId });
+  const recorder = createRecorder({ state, time, storage, createId, saveState });
   const motor = createMotor({ state, time, outputs, schedule, saveState });
   const scheduler = createScheduler({ state, time, motor, schedule, runRule });
   const thermostat = createThermostat({ state, time, recorder, onFire: fireEvent });

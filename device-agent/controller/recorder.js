@@ -4,7 +4,7 @@ const MAX_ABSORBED_CLOCK_STEP_MS = 60_000;
  * Timestamps readings and actions for the outbox. A record made before the server's time is known
  * refers to its boot's time estimate, so back-dating stores one correction and rewrites no record.
  */
-export function createRecorder({ state, time, storage, createId }) {
+export function createRecorder({ state, time, storage, createId, saveState }) {
   const { recorder } = state;
   let currentEstimate = null;
 
@@ -41,8 +41,10 @@ export function createRecorder({ state, time, storage, createId }) {
      * between they are appended again, unchanged, and the server stores each one once.
      */
     flushRecords() {
-      const records = recorder.unflushedRecords.splice(0);
-      if (records.length > 0) storage.appendRecords(records);
+      if (recorder.unflushedRecords.length > 0) {
+        storage.appendRecords(recorder.unflushedRecords.splice(0));
+        saveState();
+      }
       if (time.isSynchronized() && !storage.hasRecords()) recorder.timeEstimates = [];
     },
 

@@ -1,4 +1,4 @@
-import { writeFileSync } from 'node:fs';
+import fs from 'node:fs';
 import { join } from 'node:path';
 
 /**
@@ -8,7 +8,7 @@ import { join } from 'node:path';
 export function createOutput(ledDirectory) {
   function writeAttribute(name, value) {
     try {
-      writeFileSync(join(ledDirectory, name), `${value}\n`);
+      fs.writeFileSync(join(ledDirectory, name), `${value}\n`);
     } catch (error) {
       const hint = 'It must be a writable LED directory whose trigger is "transient".';
       throw new Error(`Cannot write ${name} in ${ledDirectory} (${error.code}). ${hint}`);
