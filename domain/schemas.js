@@ -22,6 +22,7 @@ const EMAIL_PATTERN = /^(?=.{0,254}$)[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/;
 const ISO_TIME_PATTERN = /^[12]\d{3}-\d\d-\d\dT[\d:.]+(Z|[+-][01]\d:[0-5]\d)$/;
 const UNPRINTABLE_PATTERN = /[\p{Cc}\p{Cs}]/u;
 
+export const isSerial = (text) => /^[\dA-F]{12}$/.test(text);
 export const isUuid = (text) => UUID_PATTERN.test(text);
 
 const isIsoTime = (text) =>
@@ -95,7 +96,7 @@ export const signInSchema = passwordSchema.shape({ email });
 export const userSchema = object({ tempUnit: defineChoice('tempUnit', TEMPERATURE_UNITS) });
 
 export const claimSchema = object({
-  serial: definePattern('serial', /^[\dA-F]{12}$/, normalizeIdentifier),
+  serial: defineText('serial', isSerial, normalizeIdentifier),
   code: definePattern('code', /^\d{8}$/, normalizeIdentifier),
   name,
   timeZone: defineChoice('timeZone', TIME_ZONES).default(DEFAULT_SETTINGS.timeZone),

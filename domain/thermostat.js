@@ -12,6 +12,14 @@ export const getRearmTemperature = (event) => event.thresholdC - getSign(event) 
 export const isPastThreshold = (event, tempC) =>
   tempC !== null && computeExcess(event, tempC, event.thresholdC) > 0;
 
+export const findDuplicateEvent = (event, events) =>
+  events.find(
+    ({ id, direction, thresholdC }) =>
+      id !== event.id &&
+      direction === event.direction &&
+      toHundredths(thresholdC) === toHundredths(event.thresholdC),
+  );
+
 const isArmedAfter = (event, isArmed, tempC) =>
   isArmed
     ? !isPastThreshold(event, tempC)

@@ -1,0 +1,60 @@
+import { setImmediate } from 'node:timers/promises';
+import { getTableColumns, sql } from 'drizzle-orm';
+
+const MAX_BATCH_SIZE = 500;
+
+/**
+ * Turns a function of many items into a function of one. One batch runs at a time, and the items
+ * that arrive meanwhile form the next, in order: a lone call never waits, and concurrent calls
+ * share a statement and a commit. `processBatch` resolves to one result per item, or to nothing.
+ */
+export function createBatcher(processBatch) {
+  const queue = [];
+  let isRunning = false;
+
+  async function drainQueue() {
+    isRunning = true;
+    await setImmediate();
+    while (queue.length > 0) {
+      const entries = queue.splice(0, MAX_BATCH_SIZE);
+      try {
+        const results = await processBatch(entries.map(({ item }) => item));
+        entries.forEach(({ resolve }, index) => resolve(results?.[index]));
+      } catch (error) {
+        // Failing the queued items too keeps the queue bounded while the database is down.
+        for (const { reject } of [...entries, ...queue.splice(0)]) reject(error);
+      }
+    }
+    isRunning = false;
+  }
+
+  return (item) =>
+    new Promise((resolve, reject) => {
+      queue.push({ item, resolve, reject });
+      if (!isRunning) drainQueue();
+    });
+}
+
+/**
+ * A table that a statement reads from the JSON array in the placeholder `name`, so that one
+ * prepared statement serves a batch of any size. Returns `source`, for FROM, and each column.
+ */
+export function defineInputTable(name, columnTypes) {
+  const entries = Object.entries(columnTypes);
+  const definitions = entries.map(([key, type]) => `"${key}" ${type}`).join(', ');
+  return {
+    source: sql`json_to_recordset(${sql.placeholder(name)}) as ${sql.raw(`${name}(${definitions})`)}`,
+    ...Object.fromEntries(entries.map(([key]) => [key, sql.raw(`${name}."${key}"`)])),
+  };
+}
+
+/** The select list of an INSERT … SELECT: `values` in column order, and defaults for the rest. */
+export function listInsertValues(table, values) {
+  const columns = Object.entries(getTableColumns(table));
+  const expressions = columns.map(([key, column]) => values[key] ?? column.default ?? sql`null`);
+  return sql.join(expressions, sql`, `);
+}
+
+/** The columns of a common table expression that returns whole rows of `table`. */
+export const selectColumns = (expression, table) =>
+  Object.fromEntries(Object.keys(getTableColumns(table)).map((key) => [key, expression[key]]));
