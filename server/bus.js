@@ -1,31 +1,37 @@
+import { randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
 import createLocalEmitter from 'mqemitter';
 import createRedisEmitter from 'mqemitter-redis';
+
+async function subscribeToTopic(emitter, topic, handleMessage) {
+  const listener = (message, done) => {
+    handleMessage(message);
+    done();
+  };
+  await new Promise((resolve) => emitter.on(topic, listener, resolve));
+  return () => emitter.removeListener(topic, listener);
+}
 
 /**
  * Carries messages to the instance that holds a unit's or an app's socket. Delivery is best
  * effort: the database holds everything that must not be lost.
  */
 export function createBus({ redisUrl, logger }) {
+  const instanceId = randomUUID();
   const emitter = redisUrl
     ? createRedisEmitter({ connectionString: redisUrl })
     : createLocalEmitter();
   emitter.state?.on('error', (error) => logger.warn({ err: error }, 'Redis request failed'));
-
-  async function subscribeToTopic(topic, handleMessage) {
-    const listener = (message, done) => {
-      handleMessage(message);
-      done();
-    };
-    await new Promise((resolve) => emitter.on(topic, listener, resolve));
-    return () => emitter.removeListener(topic, listener);
-  }
+  let handleUnitMessage;
 
   return {
+    instanceId,
+
     /** Addressing one connection, not the unit, keeps a delayed move from reaching the next one. */
     sendToUnit(connectionId, message) {
-      if (connectionId)
-        emitter.emit({ topic: `connections/${connectionId}`, connectionId, message });
+      const [holderId] = connectionId?.split('/') ?? [];
+      if (holderId === instanceId) handleUnitMessage({ connectionId, message });
+      else if (holderId) emitter.emit({ topic: `instances/${holderId}`, connectionId, message });
     },
 
     pushToAccount(userId, update) {
@@ -36,10 +42,14 @@ export function createBus({ redisUrl, logger }) {
       emitter.emit({ topic: `accounts/${session.userId}`, endedSessionId: session.id });
     },
 
-    subscribeToInstance: (instanceId, handleMessage) =>
-      subscribeToTopic(`connections/${instanceId}/+`, handleMessage),
+    subscribeToUnitMessages(handleMessage) {
+      handleUnitMessage = handleMessage;
+      return subscribeToTopic(emitter, `instances/${instanceId}`, handleMessage);
+    },
+
     subscribeToAccount: (userId, handleMessage) =>
-      subscribeToTopic(`accounts/${userId}`, handleMessage),
+      subscribeToTopic(emitter, `accounts/${userId}`, handleMessage),
+
     close: promisify(emitter.close.bind(emitter)),
   };
 }

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { getDownlinkTopic, MAX_MESSAGE_BYTES } from '@pushrod/domain/protocol';
 import { createWebSocketStream, WebSocketServer } from 'ws';
 import { createBroker } from './broker.js';
@@ -14,7 +13,7 @@ const createStream = (socket) =>
 /** Holds this instance's connections to units: MQTT over WebSocket, one session each. */
 export async function createUnitGateway(services) {
   const { bus, clock, config, leases, logger, units } = services;
-  const instanceId = randomUUID();
+  const { instanceId } = bus;
   const connectionsById = new Map();
   const connectionsByClient = new WeakMap();
   const closedSessions = new Set();
@@ -92,7 +91,7 @@ export async function createUnitGateway(services) {
   }
 
   await leases.renewLease(instanceId);
-  await bus.subscribeToInstance(instanceId, ({ connectionId, message }) => {
+  await bus.subscribeToUnitMessages(({ connectionId, message }) => {
     const connection = connectionsById.get(connectionId);
     if (connection) sendMessage(connection, message);
   });

@@ -15,12 +15,9 @@ export async function sendRequest(url, { method = 'GET', body, accessToken, head
       ...headers,
     },
   });
-  const text = await response.text();
-  return {
-    status: response.status,
-    headers: response.headers,
-    body: text ? JSON.parse(text) : undefined,
-  };
+  const isJson = response.headers.get('content-type')?.includes('json');
+  const responseBody = await (isJson ? response.json() : response.text());
+  return { status: response.status, headers: response.headers, body: responseBody };
 }
 
 /** Opens /updates. `messages` collects the pushes, and `closeCode` is set when the socket closes. */

@@ -1,0 +1,96 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { buildReading, RISE_EVENT } from '../server/fixtures.js';
+import { claimUnit, openUpdates, sendRequest, signUp } from '../support/account.js';
+import { createTestDatabase } from '../support/database.js';
+import {
+  findFreePort,
+  provisionUnits,
+  startProcess,
+  startServerProcess,
+} from '../support/process.js';
+import { connectScriptedUnit } from '../support/scriptedUnit.js';
+import { waitUntil } from '../support/wait.js';
+
+const redisPort = await findFreePort();
+const database = await createTestDatabase();
+
+async function startRedis() {
+  const redisProcess = startProcess('redis-server', [
+    '--bind',
+    '127.0.0.1',
+    '--port',
+    redisPort,
+    '--save',
+    '',
+  ]);
+  await redisProcess.waitForOutput(/Ready to accept connections/);
+  return redisProcess;
+}
+
+let redis = await startRedis();
+
+after(async () => {
+  await redis.stop();
+  await database.drop();
+});
+
+/** The owner talks to one instance and the unit to another. */
+async function setUpCluster(context) {
+  const startInstance = () =>
+    startServerProcess(database.url, { REDIS_URL: `redis://127.0.0.1:${redisPort}` });
+  const [appInstance, unitInstance, [credentials]] = await Promise.all([
+    startInstance(),
+    startInstance(),
+    provisionUnits(database.url, 1),
+  ]);
+  context.after(() => Promise.all([appInstance.stop(), unitInstance.stop()]));
+  const account = await signUp(appInstance.url);
+  const device = await claimUnit(account, credentials);
+  const unit = await connectScriptedUnit(unitInstance.brokerUrl, credentials);
+  return {
+    appInstance,
+    unitInstance,
+    credentials,
+    account,
+    device,
+    unit,
+    path: `/devices/${device.id}`,
+  };
+}
+
+test('a command and a configuration cross to the unit, and the push crosses back', async (context) => {
+  const { account, path, unit } = await setUpCluster(context);
+  const updates = await account.openUpdates();
+  const command = await account.post(`${path}/commands`, { kind: 'extend' });
+  unit.acknowledgeCommand(await unit.takeMessage('command'));
+  const push = await waitUntil(() =>
+    updates.messages.find((update) => update.command?.status === 'acked'),
+  );
+  assert.equal(push.command.id, command.id);
+
+  const event = await account.post(`${path}/thermo-events`, RISE_EVENT);
+  assert.equal((await unit.takeMessage('config')).events[0].id, event.id);
+});
+
+test('sign-out closes the socket on the other instance', async (context) => {
+  const { account, appInstance, unitInstance } = await setUpCluster(context);
+  const updates = await openUpdates(unitInstance.url, account.session.accessToken);
+  await sendRequest(`${appInstance.url}/auth/sign-out`, { method: 'POST', body: account.session });
+  assert.equal(await waitUntil(() => updates.closeCode), 4401);
+});
+
+test('a move that was held by a Redis outage does not reach the next connection', async (context) => {
+  const { account, credentials, path, unitInstance } = await setUpCluster(context);
+  await redis.stop('SIGKILL');
+  await account.post(`${path}/commands`, { kind: 'extend' });
+  const unitPromise = connectScriptedUnit(unitInstance.brokerUrl, credentials);
+  redis = await startRedis();
+  const unit = await unitPromise;
+  await account.post(`${path}/thermo-events`, RISE_EVENT);
+  await waitUntil(() => unit.messages.some(({ events }) => events?.length === 1));
+  assert.deepEqual(
+    unit.messages.filter(({ type }) => type === 'command'),
+    [],
+  );
+});
