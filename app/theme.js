@@ -31,16 +31,19 @@ export const Gap = { tiny: 4, small: 8, medium: 12, large: 16, section: 24 };
 
 export const Radius = { card: 24, control: 14, segment: 10, round: 999 };
 
+export const Opacity = { hovered: 0.9, pressed: 0.65, disabled: 0.4, band: 0.14 };
+
 export const Size = {
   touchTarget: 44,
   control: 52,
   icon: 20,
   sidebar: 92,
   listPane: 370,
+  narrowListPane: 310,
   dialog: 420,
   form: 640,
   page: 1100,
 };
 
-/** Window widths from which the layout has a sidebar, a list pane, and two columns on Control. */
-export const Breakpoint = { sidebar: 800, twoColumns: 1200 };
+/** The minimum window width of each layout. */
+export const Breakpoint = { regular: 375, twoPanes: 800, twoColumns: 1200 };

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { joinDetails } from '../helpers/format';
+import { useIsLive, useIsOffline } from '../hooks/useAppStore';
+import { Color, Gap, Radius } from '../theme';
+import { layoutStyles, Row } from './Layout';
+import { Text } from './Text';
+
+export function OnlineStatus({ device, detail }) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const isLive = useIsLive(device);
+  const status = joinDetails(t(isLive ? 'device.online' : 'device.offline'), detail);
+  return (
+    <Row gap={Gap.small}>
+      <View style={[styles.ring, isLive && styles.dot]} />
+      <Text variant="caption" style={layoutStyles.shrink}>
+        {isOffline ? t('device.unknown') : status}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: {
+    width: 10,
+    height: 10,
+    borderWidth: 2,
+    borderRadius: Radius.round,
+    borderColor: Color.secondaryText,
+  },
+  dot: { borderColor: Color.online, backgroundColor: Color.online },
+});

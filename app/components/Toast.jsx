@@ -1,0 +1,43 @@
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import FlashMessage, { showMessage } from 'react-native-flash-message';
+import { t } from '../locales/i18n';
+import { Color, Gap, Size } from '../theme';
+import { Notice } from './Notice';
+
+const TOAST_DURATION_MS = 5000;
+
+/** `tone` is one of Notice's. */
+export function showToast(message, tone) {
+  showMessage({ message, tone });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export const showError = ({ code }) =>
+  showToast(t([`errors.${code}`, 'errors.internal_error']), 'error');
+
+function Toast({ message: { message, tone } }) {
+  return <Notice role="alert" tone={tone} title={message} style={styles.toast} />;
+}
+
+export function ToastHost() {
+  return (
+    <FlashMessage
+      position="top"
+      animated={false}
+      duration={TOAST_DURATION_MS}
+      MessageComponent={Toast}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // Presses pass through it, so it never blocks Back or Stop.
+  toast: {
+    pointerEvents: 'none',
+    alignSelf: 'center',
+    width: '92%',
+    maxWidth: Size.dialog,
+    marginTop: Gap.medium,
+    boxShadow: `0 4px 24px ${Color.backdrop}`,
+  },
+});

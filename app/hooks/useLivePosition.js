@@ -1,0 +1,16 @@
+import { computePosition } from '@pushrod/domain/position';
+import { useIsLive } from './useAppStore';
+import { useServerTime } from './useServerTime';
+
+const FRAME_INTERVAL_MS = 40;
+// Just over one poll interval: without a newer report, the app no longer knows that it moves.
+const MAX_EXTRAPOLATION_MS = 6500;
+
+/** The device's position, extrapolated between the unit's reports. */
+export function useLivePosition(device) {
+  const isMoving = useIsLive(device) && device.motorState !== 'stopped';
+  const now = useServerTime(isMoving ? FRAME_INTERVAL_MS : null);
+  if (!isMoving) return device.positionPct;
+  const elapsedMs = now - Date.parse(device.reportedAt);
+  return computePosition(device, Math.min(elapsedMs, MAX_EXTRAPOLATION_MS));
+}

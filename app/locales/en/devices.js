@@ -1,0 +1,127 @@
+export const devices = {
+  devices: {
+    title: 'Devices',
+    empty: 'No devices yet',
+    emptyHint: 'Have the serial and claim code from your unit’s label ready.',
+    choose: 'Choose a device',
+    chooseHint: 'Its controls, temperature and timers show here.',
+  },
+  addDevice: {
+    title: 'Add Device',
+    introduction: 'The serial and the claim code are printed on the unit’s label.',
+    serial: 'Serial',
+    serialHint: '12 characters, 0–9 and A–F',
+    code: 'Claim code',
+    codeHint: '8 digits',
+    name: 'Name',
+    nameHint: 'What it moves, like Greenhouse vent or Coop door',
+    submit: 'Add to my account',
+  },
+  device: {
+    online: 'Online',
+    offline: 'Offline',
+    unknown: 'Status unknown',
+    lastSeen: 'last seen {{time}}',
+    neverSeen: 'not connected yet',
+    offlineBanner: 'Device offline – {{lastSeen}}',
+    offlineNote: 'While the unit has power, its thermostat events and timers keep running.',
+    missing: 'This device is not on your account',
+    showDevices: 'Show devices',
+    pendingSync: 'Pending sync',
+    changesWaiting: 'Changes are waiting for the unit',
+    changesWaitingHint: 'Until it has them, it runs its earlier settings, events and timers.',
+    tabs: { Control: 'Control', Thermo: 'Thermo', Timers: 'Timers', Settings: 'Settings' },
+    motorStates: { stopped: 'Stopped', extending: 'Extending', retracting: 'Retracting' },
+  },
+  warnings: {
+    position_uncertain: {
+      title: 'Position uncertain',
+      message:
+        'The unit is new, or lost power during a move. Press Extend or Retract and let it finish.',
+    },
+    run_limit: {
+      title: 'Stopped by the run limit',
+      message:
+        'The last move ended early. Check that nothing blocks it, then raise the maximum run time in Settings.',
+    },
+    sensor_fault: {
+      title: 'Sensor fault',
+      message:
+        'Thermostat events cannot fire. Check the temperature sensor and its cable. Timers and buttons still work.',
+    },
+  },
+  control: {
+    position: 'Position',
+    temperature: 'Temperature',
+    timeLeft: '{{duration}} left',
+    live: 'Live',
+    lastKnown: 'Last known',
+    noReading: 'No reading',
+    moveTo: 'Move to',
+    drawing: 'Actuator at {{position}}',
+  },
+  command: {
+    latest: 'Latest: {{command}}',
+    outcomes: {
+      sent: 'Sent',
+      acked: 'Acknowledged',
+      late: 'Acknowledged late',
+      timeout: 'No response',
+      offline: 'Failed: offline',
+      expired: 'Failed: too late',
+      superseded: 'Cancelled',
+    },
+    toasts: {
+      timeout: 'No response from device',
+      late: 'The device answered late',
+      offline: 'The device is offline, so it did not move',
+      expired: 'The command arrived too late, so the device did not move',
+      superseded: 'A later command cancelled this move',
+      unconfirmed: 'No connection. The command may not have reached the device.',
+    },
+  },
+  activity: {
+    title: 'Activity',
+    recent: 'Recent activity',
+    seeAll: 'See all',
+    empty: 'Nothing has moved yet. Every move shows here with its cause.',
+    showOlder: 'Show older',
+    triggers: {
+      manual: 'You',
+      thermostat_rise: 'Rose above {{threshold}}',
+      thermostat_fall: 'Fell below {{threshold}}',
+      timer: 'Timer {{time}}',
+      timer_return: 'Timer {{time}} ended',
+    },
+  },
+  settings: {
+    labels: {
+      name: 'Name',
+      strokeTimeS: 'Full-stroke time',
+      maxRunS: 'Maximum run time',
+      invert: 'Invert direction',
+      tempOffsetC: 'Temperature offset',
+      timeZone: 'Time zone',
+    },
+    hints: {
+      name: 'Shown in your device list. {{min}} to {{max}} characters.',
+      strokeTimeS: 'From fully in to fully out. {{min}} to {{max}} s.',
+      maxRunS: 'The motor always stops after this. {{min}} to {{max}} s.',
+      invert: 'Turn on if Extend moves the wrong way.',
+      tempOffsetC: 'Added to every reading. {{min}} to {{max}} {{unit}}.',
+      timeZone: 'Timers follow it. Type a city to search.',
+    },
+    shortRunLimit:
+      'The maximum run time is below the full-stroke time, so long moves will stop early.',
+    saved: 'Settings saved',
+    serial: 'Serial {{serial}}',
+    firmware: 'Firmware {{firmware}}',
+    remove: 'Remove device',
+    removeTitle: 'Remove {{name}}?',
+    removeMessage:
+      'This deletes its thermostat events, timers and history. You can add it again with its claim code.',
+    removeOffline:
+      'The unit is offline: it keeps running its events and timers until it next connects.',
+    removeConfirm: 'Remove',
+  },
+};

@@ -1,0 +1,66 @@
+import { COMMAND_TIMEOUT_MS } from '@pushrod/domain/limits';
+import { ignoreError } from '../helpers/errors.js';
+
+const POLL_INTERVAL_MS = 500;
+// Two extra polls let the server's own `timeout` arrive before the app assumes one.
+const MAX_WAIT_MS = COMMAND_TIMEOUT_MS + 2 * POLL_INTERVAL_MS;
+
+const waitForNextPoll = () => new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+
+/** This client's outgoing command, as the server has it if it does, or else the newest one. */
+export function selectLatestCommand({ outgoingCommands, resources }, deviceId) {
+  const outgoingCommand = outgoingCommands[deviceId];
+  const commands = resources[deviceId]?.commands ?? [];
+  if (!outgoingCommand) return commands[0];
+  return commands.find(({ id }) => id === outgoingCommand.id) ?? outgoingCommand;
+}
+
+export function createCommandActions({ store, client, actions, requests }) {
+  const receiveCommand = (command) => actions.storeCommands(command.deviceId, [command]);
+
+  const findEndedCommand = (deviceId, commandId) =>
+    store
+      .getState()
+      .resources[deviceId]?.commands?.find(
+        ({ id, status }) => id === commandId && status !== 'sent',
+      );
+
+  const setOutgoingCommand = (deviceId, command) =>
+    store.setState(({ outgoingCommands }) => ({
+      outgoingCommands: { ...outgoingCommands, [deviceId]: command },
+    }));
+
+  // A poll is not awaited, so that one that hangs cannot extend the wait.
+  async function waitForResult(deviceId, { id, issuedAt }) {
+    while (!findEndedCommand(deviceId, id)) {
+      if (client.getServerTime() > Date.parse(issuedAt) + MAX_WAIT_MS) return { status: 'timeout' };
+      requests.trackRequest(client.getCommand(id)).then(receiveCommand, ignoreError);
+      await waitForNextPoll();
+    }
+    return findEndedCommand(deviceId, id);
+  }
+
+  return {
+    receiveCommand,
+
+    /** Resolves to the ended command, or to null if this client has sent a later one. */
+    async sendCommand(deviceId, { id, kind, targetPct = null }) {
+      const issuedAt = new Date(client.getServerTime()).toISOString();
+      const command = { id, kind, targetPct, issuedAt };
+      const isLatest = () => store.getState().outgoingCommands[deviceId]?.id === id;
+      setOutgoingCommand(deviceId, { ...command, status: 'sent' });
+      try {
+        receiveCommand(await requests.trackRequest(client.sendCommand(deviceId, command)));
+        const result = await waitForResult(deviceId, command);
+        // The slider shows the outgoing target until the device has it, so it never jumps back.
+        if (result.status === 'acked') await actions.loadDevice(deviceId).catch(ignoreError);
+        return isLatest() ? result : null;
+      } finally {
+        if (isLatest()) setOutgoingCommand(deviceId, undefined);
+      }
+    },
+
+    fetchCommandPage: (deviceId, page) =>
+      requests.trackRequest(client.listCommands(deviceId, page)),
+  };
+}
