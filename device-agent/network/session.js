@@ -65,10 +65,11 @@ export function createSession({ controller, storage, clock, firmware, logger, se
   }
 
   function handleCommand(command) {
+    logger.info({ command }, 'Received command');
     const result = controller.executeCommand(command);
-    if (!result) return;
-    sendWithState({ type: 'command_ack', id: command.id, ...result });
-    logger.info({ command, ...result }, 'Handled command');
+    if (result) sendWithState({ type: 'command_ack', id: command.id, ...result });
+    const reason = result ? result.failureReason : 'repeated';
+    if (reason) logger.info({ commandId: command.id, reason }, 'Discarded command');
   }
 
   function startUpload() {
