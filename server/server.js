@@ -1,6 +1,5 @@
 import { once } from 'node:events';
-import http from 'node:http';
-import { createApp } from './app.js';
+import { createHttpServer } from './http.js';
 import { startJob } from './jobs.js';
 import { createLogger } from './logger.js';
 import { createUnitGateway } from './mqtt/gateway.js';
@@ -36,7 +35,7 @@ export async function createServer({
     ['/updates', updates.handleUpgrade],
   ]);
 
-  const httpServer = http.createServer(createApp(services, { publicUrl, trustProxy, webClient }));
+  const httpServer = createHttpServer(services, { publicUrl, trustProxy, webClient });
   httpServer.on('upgrade', (request, socket, head) => {
     const handleRequest = upgradeHandlers.get(request.url) ?? handleUpgrade;
     handleRequest(request, socket, head);

@@ -1,14 +1,9 @@
 import { getDownlinkTopic, MAX_MESSAGE_BYTES } from '@pushrod/domain/protocol';
-import { createWebSocketStream, WebSocketServer } from 'ws';
+import { WebSocketServer } from 'ws';
 import { createBroker } from './broker.js';
 import { createQuota } from './quota.js';
 import { createUnitSession } from './session.js';
-
-/** Aedes writes a packet in several pieces; `writev` sends them as one WebSocket frame. */
-const createStream = (socket) =>
-  createWebSocketStream(socket, {
-    writev: (pieces, done) => socket.send(Buffer.concat(pieces.map(({ chunk }) => chunk)), done),
-  });
+import { createPacketStream } from './stream.js';
 
 /** Holds this instance's connections to units: MQTT over WebSocket, one session each. */
 export async function createUnitGateway(services) {
@@ -53,7 +48,7 @@ export async function createUnitGateway(services) {
   }
 
   function acceptSocket(socket) {
-    const client = broker.handle(createStream(socket));
+    const client = broker.handle(createPacketStream(socket));
     const quota = createQuota({
       clock,
       onExceeded: (reason) => closeClient(client, new Error(reason)),

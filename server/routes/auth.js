@@ -7,7 +7,7 @@ import cookieParser from 'cookie-parser';
 import { Eta } from 'eta';
 import express from 'express';
 import { REFRESH_LIFETIME_MS } from '../services/sessions.js';
-import { parseForm, parseJson, prepareErrorResponse } from './middleware.js';
+import { createErrorHandler, parseForm, parseJson, prefersJson } from './middleware.js';
 
 const COOKIE_NAME = 'pushrod_refresh';
 const LOCAL_PATH_PATTERN = /^(\/[\w-]+)+$/;
@@ -19,7 +19,6 @@ const FONT_DIRECTORY = path.dirname(
 const eta = new Eta({ views: VIEW_DIRECTORY, cache: true });
 
 const toText = (value) => (typeof value === 'string' ? value : '');
-const prefersJson = (request) => request.accepts(['html', 'json']) === 'json';
 
 function renderForm(request, page, error) {
   const { search } = new URL(request.originalUrl, 'http://localhost');
@@ -28,7 +27,7 @@ function renderForm(request, page, error) {
 }
 
 /** The hosted pages and the token calls, mounted at /auth. */
-export function createAuthRouter({ accounts, sessions }, publicUrl) {
+export function createAuthRouter({ accounts, logger, sessions }, publicUrl) {
   const router = express.Router();
   const publicOrigin = publicUrl && new URL(publicUrl).origin;
 
@@ -102,11 +101,9 @@ export function createAuthRouter({ accounts, sessions }, publicUrl) {
   });
 
   for (const page of ['sign-in', 'sign-up', 'reset-password']) {
-    router.get(`/${page}`, (request, response) => response.send(renderForm(request, page)));
-    router.use(`/${page}`, (error, request, response, next) => {
-      if (prefersJson(request)) return next(error);
-      response.send(renderForm(request, page, prepareErrorResponse(response, error)));
-    });
+    const renderPage = (request, error) => renderForm(request, page, error);
+    router.get(`/${page}`, (request, response) => response.send(renderPage(request)));
+    router.use(`/${page}`, createErrorHandler(logger, renderPage));
   }
 
   return router;

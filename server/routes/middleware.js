@@ -15,19 +15,24 @@ function toApiError(error) {
   return new ApiError(error.status < 500 ? 'malformed_request' : 'internal_error');
 }
 
-/** Sets the response's status and headers for `error`, and returns what the client may see. */
-export function prepareErrorResponse(response, error) {
-  const { status, code, message, fields, retryAfterS } = toApiError(error);
-  if (status >= 500) response.err = error; // pino-http logs it.
-  if (retryAfterS) response.set('Retry-After', retryAfterS);
-  response.status(status);
-  return { code, message, fields };
-}
+export const prefersJson = (request) => request.accepts(['html', 'json']) === 'json';
 
-export function sendError(error, request, response, next) {
+/** Answers with JSON, or with the HTML of `renderPage(request, error)` where a browser asks for it. */
+export const createErrorHandler = (logger, renderPage) => (error, request, response, next) => {
   if (response.headersSent) return next(error);
-  response.json({ error: prepareErrorResponse(response, error) });
-}
+  const { status, code, message, fields, retryAfterS } = toApiError(error);
+
+  // Headers, query strings and bodies hold secrets, so none of them is logged.
+  const entry = { method: request.method, path: request.originalUrl.split('?')[0], status, code };
+  if (status >= 500) logger.error({ ...entry, err: error }, 'Request failed');
+  else logger.info(entry, 'Request refused');
+
+  response.status(status);
+  if (retryAfterS) response.set('Retry-After', retryAfterS);
+  if (renderPage && !prefersJson(request))
+    response.send(renderPage(request, { code, message, fields }));
+  else response.json({ error: { code, message, fields } });
+};
 
 export function rejectUnknownPath() {
   throw new ApiError('not_found');

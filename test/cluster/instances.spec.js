@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { buildReading, RISE_EVENT } from '../server/fixtures.js';
+import { RISE_EVENT } from '../server/fixtures.js';
 import { claimUnit, openUpdates, sendRequest, signUp } from '../support/account.js';
 import { createTestDatabase } from '../support/database.js';
 import {
