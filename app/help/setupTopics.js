@@ -8,8 +8,8 @@ export const SETUP_TOPICS = {
       <li>Check that your Wi-Fi reaches the spot where the unit will be, with doors shut.</li>
       <li>Plug a keyboard and a screen into the unit, switch it on and log in. Whoever built the
         unit has the login.</li>
-      <li>Open its network settings, choose your network and enter the password. On a Raspberry Pi,
-        type this and choose “Activate a connection”: <pre>sudo nmtui</pre></li>
+      <li>On a Raspberry Pi, type this with your network’s name between the quotes, then enter the
+        Wi-Fi password: <pre>sudo nmcli --ask device wifi connect "My network"</pre></li>
     </ol>
     <p>From then on the unit connects by itself. Repeat these steps if your network’s name or
       password changes; the unit keeps its events and timers.</p>`,
