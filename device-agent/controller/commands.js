@@ -14,6 +14,7 @@ export function createCommandHandler({ time, motor, scheduler }) {
   function executeMove({ kind, targetPct, sequence, deadline }) {
     if (time.mayHavePassed(deadline)) return 'expired';
     if (sequence < highestSequence) return 'superseded';
+    if (kind === 'position' && motor.isRestingAt(targetPct)) return null;
     scheduler.overrideTimers();
     motor.startMove({ kind, targetPct, isAutomatic: false });
     return null;

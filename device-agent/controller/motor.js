@@ -123,6 +123,8 @@ export function createMotor({ state, time, outputs, schedule, saveState }) {
     suspendMove,
     resumeMove,
     getMove: () => move,
+    isRestingAt: (positionPct) =>
+      !move && !motor.isPositionUncertain && motor.positionPct === positionPct,
 
     startMove({ kind, targetPct, isAutomatic }) {
       move = { kind, targetPct, isAutomatic, startUptime: time.getUptime() };

@@ -71,9 +71,10 @@ describe('the return', () => {
     assert.equal(unit.actuator.getPosition(), 30);
   });
 
-  test('survives a Stop on the idle motor, an expired move and the deletion of its timer', () => {
+  test('survives commands that neither move nor stop the motor, and the deletion of its timer', () => {
     const unit = startTimedPeriod();
     unit.sendCommand('stop');
+    unit.moveTo(100);
     unit.sendCommand('retract', { deadline: 0 });
     unit.configure({ timers: [] });
     unit.advance(HOUR_MS);
