@@ -11,7 +11,8 @@ const EXIT_TIMEOUT_MS = 1000;
 function runUnit(configPath) {
   if (!configPath) throw new Error('Usage: node device-agent/index.js CONFIG.json');
   const config = loadConfig(configPath);
-  const logger = pino();
+  // Synchronous, so that the log of a killed agent has the command that it was running.
+  const logger = pino(pino.destination({ sync: true }));
 
   const outputs = {
     extend: createOutput(config.extendOutputPath),

@@ -17,6 +17,13 @@ export function computeBackoffMs(failureCount) {
   return (limitMs * (1 + Math.random())) / 2;
 }
 
+// mqtt.js writes a packet in several pieces, each of which would be its own frame and TCP segment.
+const WEBSOCKET_STREAM_OPTIONS = {
+  writev(pieces, callback) {
+    this._write(Buffer.concat(pieces.map(({ chunk }) => chunk)), 'buffer', callback);
+  },
+};
+
 /**
  * Keeps an MQTT connection open until `close()`. For each connection it calls
  * `openSession({send, disconnect})`, which returns `{handleMessage, close}`.
@@ -39,6 +46,7 @@ export function connectToBroker({ brokerUrl, serial, secret, logger, openSession
       keepalive: KEEPALIVE_S,
       connectTimeout: CONNECT_TIMEOUT_MS,
       reconnectPeriod: 0,
+      wsOptions: WEBSOCKET_STREAM_OPTIONS,
     });
 
     closeConnection = () => {
