@@ -7,7 +7,6 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { ToastHost } from './components/Toast';
@@ -33,13 +32,17 @@ export function App({ client, crashReporter }) {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
 
+  // If cached data caused the error, it would otherwise recur at every start.
+  function handleRenderError(error) {
+    crashReporter.recordError(error);
+    appStore.actions.clearCache();
+  }
+
   return (
     <AppStoreContext value={appStore}>
       <I18nextProvider i18n={i18n}>
         <AppFrame>
-          <ErrorBoundary crashReporter={crashReporter}>
-            {isReady && <RootNavigator />}
-          </ErrorBoundary>
+          <ErrorBoundary onError={handleRenderError}>{isReady && <RootNavigator />}</ErrorBoundary>
           <ToastHost />
         </AppFrame>
       </I18nextProvider>
@@ -50,16 +53,14 @@ export function App({ client, crashReporter }) {
 /** Keeps every screen clear of the notch, the home bar and the keyboard. */
 function AppFrame({ children }) {
   return (
-    <GestureHandlerRootView style={styles.frame}>
+    <SafeAreaProvider>
       <StatusBar style="light" />
-      <SafeAreaProvider>
-        <SafeAreaView style={styles.frame}>
-          <KeyboardAvoidingView behavior="padding" style={styles.frame}>
-            {children}
-          </KeyboardAvoidingView>
-        </SafeAreaView>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+      <SafeAreaView style={styles.frame}>
+        <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+          {children}
+        </KeyboardAvoidingView>
+      </SafeAreaView>
+    </SafeAreaProvider>
   );
 }
 

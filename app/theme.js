@@ -16,7 +16,7 @@ export const Color = {
   inactive: '#857F7F',
   housing: '#5A5454',
   sidebar: '#211D1D',
-  backdrop: '#000000',
+  backdrop: '#000000B3',
   transparent: 'transparent',
 };
 

@@ -1,13 +1,11 @@
 import { createContext, useCallback, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import Modal from 'react-native-modal';
-import { Color, Gap, Size } from '../theme';
+import { Gap, Size } from '../theme';
 import { Button } from './Button';
+import { Dialog } from './Dialog';
 import { Card, layoutStyles, Row } from './Layout';
 import { Heading, Text } from './Text';
-
-const FADE_DURATION_MS = 120;
 
 const ConfirmationContext = createContext(null);
 
@@ -34,16 +32,10 @@ export function ConfirmationProvider({ children }) {
   return (
     <ConfirmationContext value={requestConfirmation}>
       {children}
-      <Modal
+      <Dialog
+        label={dialog.title}
         isVisible={dialog.isVisible}
-        aria-label={dialog.title}
-        animationIn="fadeIn"
-        animationOut="fadeOut"
-        animationInTiming={FADE_DURATION_MS}
-        animationOutTiming={FADE_DURATION_MS}
-        backdropColor={Color.backdrop}
-        onBackdropPress={() => closeDialog(false)}
-        onBackButtonPress={() => closeDialog(false)}
+        onDismiss={() => closeDialog(false)}
       >
         <Card style={styles.dialog}>
           <Heading variant="heading">{dialog.title}</Heading>
@@ -65,7 +57,7 @@ export function ConfirmationProvider({ children }) {
             />
           </Row>
         </Card>
-      </Modal>
+      </Dialog>
     </ConfirmationContext>
   );
 }

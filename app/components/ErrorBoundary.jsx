@@ -10,7 +10,7 @@ export class ErrorBoundary extends Component {
   }
 
   componentDidCatch(error) {
-    this.props.crashReporter.recordError(error);
+    this.props.onError(error);
   }
 
   render() {

@@ -1,5 +1,7 @@
 import { getActionTarget } from '@pushrod/domain/position';
 import { getRearmTemperature } from '@pushrod/domain/thermostat';
+import { getNextOccurrence } from '@pushrod/domain/timers';
+import moment from 'moment-timezone';
 import { t } from '../locales/i18n.js';
 import {
   formatCalendarTime,
@@ -37,6 +39,12 @@ export function describeEventState(event, tempUnit, now) {
       ? t('events.lastFired', { time: formatCalendarTime(event.lastFiredAt, now) })
       : t('events.neverFired'),
   );
+}
+
+export function describeNextRun(timer, timeZone, now) {
+  if (!timer.enabled) return t('rules.off');
+  const nextRun = moment.tz(getNextOccurrence(timer, timeZone, now), timeZone);
+  return t('timers.next', { time: formatCalendarTime(nextRun, now) });
 }
 
 export function describeCommand({ kind, targetPct, triggerType }) {

@@ -1,17 +1,15 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { EmptyState, LoadingState } from '../components/EmptyState';
+import { DevicePlaceholder } from '../components/DevicePlaceholder';
 import { Row, Screen } from '../components/Layout';
 import { OnlineStatus } from '../components/OnlineStatus';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { joinDetails } from '../helpers/format';
-import { useActions, useDevice } from '../hooks/useAppStore';
 import { useBreakpoints } from '../hooks/useBreakpoints';
-import { usePolling } from '../hooks/usePolling';
+import { usePolledDevice } from '../hooks/usePolledDevice';
 import { ControlScreen } from '../screens/ControlScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { ThermoScreen } from '../screens/ThermoScreen';
@@ -31,16 +29,9 @@ export function DeviceTabs({ route, navigation }) {
   const { t } = useTranslation();
   const { deviceId } = route.params;
   const { hasTwoPanes } = useBreakpoints();
-  const { loadDevice } = useActions();
-  const device = useDevice(deviceId);
-  const polling = usePolling(useCallback(() => loadDevice(deviceId), [loadDevice, deviceId]));
+  const { device, ...polling } = usePolledDevice(deviceId);
   const showDevices = () => navigation.popTo('Devices');
-
-  if (!device && !polling.isLoaded) return <LoadingState {...polling} />;
-  if (!device) {
-    const action = { label: t('device.showDevices'), onPress: showDevices };
-    return <EmptyState icon="help-circle-outline" title={t('device.missing')} action={action} />;
-  }
+  if (!device) return <DevicePlaceholder {...polling} />;
 
   return (
     <Screen maxWidth={Size.page}>

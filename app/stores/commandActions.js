@@ -5,8 +5,6 @@ const POLL_INTERVAL_MS = 500;
 // Two extra polls let the server's own `timeout` arrive before the app assumes one.
 const MAX_WAIT_MS = COMMAND_TIMEOUT_MS + 2 * POLL_INTERVAL_MS;
 
-const waitForNextPoll = () => new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
-
 /** This client's outgoing command, as the server has it if it does, or else the newest one. */
 export function selectLatestCommand({ outgoingCommands, resources }, deviceId) {
   const outgoingCommand = outgoingCommands[deviceId];
@@ -30,14 +28,30 @@ export function createCommandActions({ store, client, actions, requests }) {
       outgoingCommands: { ...outgoingCommands, [deviceId]: command },
     }));
 
-  // A poll is not awaited, so that one that hangs cannot extend the wait.
-  async function waitForResult(deviceId, { id, issuedAt }) {
-    while (!findEndedCommand(deviceId, id)) {
-      if (client.getServerTime() > Date.parse(issuedAt) + MAX_WAIT_MS) return { status: 'timeout' };
+  /** Resolves as soon as a push or a poll ends the command, even if other polls hang. */
+  function waitForResult(deviceId, { id, issuedAt }) {
+    const pollCommand = () =>
       requests.trackRequest(client.getCommand(id)).then(receiveCommand, ignoreError);
-      await waitForNextPoll();
-    }
-    return findEndedCommand(deviceId, id);
+    const remainingMs = Date.parse(issuedAt) + MAX_WAIT_MS - client.getServerTime();
+
+    return new Promise((resolve) => {
+      const intervalId = setInterval(pollCommand, POLL_INTERVAL_MS);
+      const timeoutId = setTimeout(
+        () => settleWith({ status: 'timeout' }),
+        Math.min(remainingMs, MAX_WAIT_MS),
+      );
+      const unsubscribe = store.subscribe(() => settleWith(findEndedCommand(deviceId, id)));
+
+      function settleWith(result) {
+        if (!result) return;
+        clearInterval(intervalId);
+        clearTimeout(timeoutId);
+        unsubscribe();
+        resolve(result);
+      }
+
+      settleWith(findEndedCommand(deviceId, id));
+    });
   }
 
   return {

@@ -27,6 +27,7 @@ export function createSessionActions({ store, client, actions, requests }) {
 
   return {
     clearSession,
+    clearCache: () => resetState(store.getState().sessionStatus),
     loadUser,
     receiveUser,
 

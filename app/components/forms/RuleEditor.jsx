@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useActions } from '../../hooks/useAppStore';
+import { usePolledDevice } from '../../hooks/usePolledDevice';
 import { useResource } from '../../hooks/useResource';
 import { NEW_RULE_ID } from '../../navigation/linking';
 import { DeleteButton } from '../DeleteButton';
+import { DevicePlaceholder } from '../DevicePlaceholder';
 import { EmptyState, LoadingState } from '../EmptyState';
 import { FormScreen } from './FormScreen';
 
@@ -13,6 +15,7 @@ export function RuleEditor({ route, navigation, ruleType, newRule, RuleForm }) {
   const { t } = useTranslation();
   const { deviceId, ruleId } = route.params;
   const { saveRule, deleteRule } = useActions();
+  const { device, ...devicePolling } = usePolledDevice(deviceId);
   const { data: rules, ...polling } = useResource(deviceId, ruleType);
   const isNew = ruleId === NEW_RULE_ID;
   const rule = isNew ? newRule : rules?.find(({ id }) => id === ruleId);
@@ -24,6 +27,7 @@ export function RuleEditor({ route, navigation, ruleType, newRule, RuleForm }) {
     closeEditor();
   }
 
+  if (!device) return <DevicePlaceholder {...devicePolling} />;
   return (
     <FormScreen title={t(`${ruleType}.${isNew ? 'newTitle' : 'editTitle'}`)} onClose={closeEditor}>
       {!rules && <LoadingState {...polling} />}

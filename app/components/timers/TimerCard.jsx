@@ -1,9 +1,8 @@
-import { getNextOccurrence, hasWeekday } from '@pushrod/domain/timers';
-import moment from 'moment-timezone';
+import { hasWeekday } from '@pushrod/domain/timers';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { describeAction } from '../../helpers/descriptions';
-import { formatCalendarTime, formatDuration, joinDetails } from '../../helpers/format';
+import { describeAction, describeNextRun } from '../../helpers/descriptions';
+import { formatDuration, joinDetails } from '../../helpers/format';
 import { useServerTime } from '../../hooks/useServerTime';
 import { Gap } from '../../theme';
 import { PendingSyncBadge } from '../DeviceNotices';
@@ -14,7 +13,6 @@ import { Text } from '../Text';
 export function TimerCard({ timer, timeZone, onEdit }) {
   const { t } = useTranslation();
   const now = useServerTime();
-  const nextRun = moment.tz(getNextOccurrence(timer, timeZone, now), timeZone);
   const mode = t(`timers.modeSummaries.${timer.mode}`, {
     duration: formatDuration(timer.durationS),
   });
@@ -34,11 +32,7 @@ export function TimerCard({ timer, timeZone, onEdit }) {
         </Text>
         <WeekdayLetters days={timer.days} />
         <Text>{joinDetails(describeAction(timer.action, timer.targetPct), mode)}</Text>
-        <Text variant="caption">
-          {timer.enabled
-            ? t('timers.next', { time: formatCalendarTime(nextRun, now) })
-            : t('rules.off')}
-        </Text>
+        <Text variant="caption">{describeNextRun(timer, timeZone, now)}</Text>
         <PendingSyncBadge record={timer} />
       </Column>
     </RuleRow>
