@@ -17,7 +17,7 @@ export const DeviceRow = memo(function DeviceRow({ device, isSelected, onOpen })
   const { t } = useTranslation();
   const tempUnit = useTempUnit();
   const isLive = useIsLive(device);
-  const now = useServerTime(device.online ? null : undefined);
+  const now = useServerTime({ isTicking: !device.online });
   const motion = device.motorState !== 'stopped' && t(`device.motorStates.${device.motorState}`);
 
   return (

@@ -4,11 +4,10 @@ import { t } from '../locales/i18n';
 import { Color, Gap, Size } from '../theme';
 import { Notice } from './Notice';
 
-const TOAST_DURATION_MS = 5000;
+const DURATIONS_MS = { success: 2000, error: 5000, warning: 8000 };
 
-/** `tone` is one of Notice's. */
 export function showToast(message, tone) {
-  showMessage({ message, tone });
+  showMessage({ message, tone, duration: DURATIONS_MS[tone] });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -24,7 +23,7 @@ export function ToastHost() {
     <FlashMessage
       position="top"
       animated={false}
-      duration={TOAST_DURATION_MS}
+
       MessageComponent={Toast}
     />
   );

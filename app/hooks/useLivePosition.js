@@ -9,7 +9,7 @@ const MAX_EXTRAPOLATION_MS = 6500;
 /** The device's position, extrapolated between the unit's reports. */
 export function useLivePosition(device) {
   const isMoving = useIsLive(device) && device.motorState !== 'stopped';
-  const now = useServerTime(isMoving ? FRAME_INTERVAL_MS : null);
+  const now = useServerTime({ resolutionMs: FRAME_INTERVAL_MS, isTicking: isMoving });
   if (!isMoving) return device.positionPct;
   const elapsedMs = now - Date.parse(device.reportedAt);
   return computePosition(device, Math.min(elapsedMs, MAX_EXTRAPOLATION_MS));

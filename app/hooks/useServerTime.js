@@ -1,18 +1,18 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useReducer } from 'react';
 import { useClient } from './useAppStore';
 
-const DEFAULT_INTERVAL_MS = 15_000;
+const DEFAULT_RESOLUTION_MS = 15_000;
 
-/** The server's time in epoch milliseconds, updated every `intervalMs`, or never if it is null. */
-export function useServerTime(intervalMs = DEFAULT_INTERVAL_MS) {
+/** The server's time, rounded down to `resolutionMs`. While `isTicking`, each step re-renders. */
+export function useServerTime({ resolutionMs = DEFAULT_RESOLUTION_MS, isTicking = true } = {}) {
   const { getServerTime } = useClient();
-  const [serverTime, setServerTime] = useState(getServerTime);
+  const [, forceRender] = useReducer((tickCount) => tickCount + 1, 0);
 
   useEffect(() => {
-    if (intervalMs === null) return;
-    const intervalId = setInterval(() => setServerTime(getServerTime()), intervalMs);
+    if (!isTicking) return;
+    const intervalId = setInterval(forceRender, resolutionMs);
     return () => clearInterval(intervalId);
-  }, [getServerTime, intervalMs]);
+  }, [isTicking, resolutionMs]);
 
-  return serverTime;
+  return Math.floor(getServerTime() / resolutionMs) * resolutionMs;
 }

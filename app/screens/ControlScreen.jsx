@@ -8,6 +8,8 @@ import { Notice } from '../components/Notice';
 import { useIsOffline } from '../hooks/useAppStore';
 import { useBreakpoints } from '../hooks/useBreakpoints';
 
+const ACTIVITY_ROW_COUNTS = { below: 3, beside: 7 };
+
 export function ControlScreen({ device, navigation }) {
   const { t } = useTranslation();
   const { hasTwoColumns } = useBreakpoints();
@@ -17,19 +19,20 @@ export function ControlScreen({ device, navigation }) {
   return (
     <ScrollContent>
       {isUnitOffline && <DeviceOfflineNotice device={device} />}
-      {device.warnings.map((warning) => (
-        <WarningNotice key={warning} warning={warning} />
-      ))}
       <Column style={hasTwoColumns && layoutStyles.row}>
         <Column style={columnStyle}>
           <StatusTiles device={device} />
           <MotorControls device={device} />
+          {/* Below the controls: a warning comes and goes during a move, and Stop must not shift. */}
+          {device.warnings.map((warning) => (
+            <WarningNotice key={warning} warning={warning} />
+          ))}
           {isUnitOffline && <Notice message={t('device.offlineNote')} />}
         </Column>
         <Column style={columnStyle}>
           <RecentActivity
             deviceId={device.id}
-            rowCount={hasTwoColumns ? 7 : 3}
+            rowCount={hasTwoColumns ? ACTIVITY_ROW_COUNTS.beside : ACTIVITY_ROW_COUNTS.below}
             onSeeAll={() => navigation.navigate('Activity', { deviceId: device.id })}
           />
         </Column>

@@ -28,11 +28,18 @@ export function createCommandActions({ store, client, actions, requests }) {
       outgoingCommands: { ...outgoingCommands, [deviceId]: command },
     }));
 
-  /** Resolves as soon as a push or a poll ends the command, even if other polls hang. */
+  /** Resolves as soon as a push or a poll ends the command, and in time even if neither does. */
   function waitForResult(deviceId, { id, issuedAt }) {
-    const pollCommand = () =>
-      requests.trackRequest(client.getCommand(id)).then(receiveCommand, ignoreError);
     const remainingMs = Date.parse(issuedAt) + MAX_WAIT_MS - client.getServerTime();
+    let poll = null;
+
+    // One at a time, or slow polls would fill the browser's connections and delay a Stop.
+    function pollCommand() {
+      poll ??= requests
+        .trackRequest(client.getCommand(id))
+        .then(receiveCommand, ignoreError)
+        .finally(() => (poll = null));
+    }
 
     return new Promise((resolve) => {
       const intervalId = setInterval(pollCommand, POLL_INTERVAL_MS);

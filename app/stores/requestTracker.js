@@ -1,22 +1,39 @@
 import { ApiError } from '@pushrod/domain/errors';
 import { ignoreError, isConnectionError } from '../helpers/errors.js';
 
+// If one call keeps failing while others succeed, a refresh at every recovery would be a loop.
+const MIN_RECOVERY_INTERVAL_MS = 3000;
+
 /** Derives the connection and session state from requests, and discards outdated responses. */
 export function createRequestTracker({ store, actions }) {
   const appliedSequences = new Map();
   let lastSequence = 0;
+  let recoveryTime = 0;
+
+  /** Records `sequence` for `key` and returns true, unless a later one is already recorded. */
+  function acceptSequence(key, sequence) {
+    if (sequence < appliedSequences.get(key)) return false;
+    appliedSequences.set(key, sequence);
+    return true;
+  }
+
+  const discardPendingReads = (key) => acceptSequence(key, ++lastSequence);
 
   function setConnectionError(connectionError) {
     if (store.getState().connectionError === connectionError) return;
     store.setState({ connectionError });
-    if (!connectionError) actions.refreshVisibleData();
+    if (connectionError || Date.now() - recoveryTime < MIN_RECOVERY_INTERVAL_MS) return;
+    recoveryTime = Date.now();
+    actions.refreshVisibleData();
   }
 
   async function trackRequest(request) {
+    const sequence = ++lastSequence;
     const [{ value, reason: error }] = await Promise.allSettled([request]);
     // A response that arrives after the sign-out must not refill the cache.
     if (store.getState().sessionStatus !== 'signedIn') throw new ApiError('unauthorized');
-    setConnectionError(error && isConnectionError(error) ? error.code : null);
+    const connectionError = error && isConnectionError(error) ? error.code : null;
+    if (acceptSequence('connection', sequence)) setConnectionError(connectionError);
     if (error?.code === 'unauthorized') actions.clearSession();
     if (error) throw error;
     return value;
@@ -26,9 +43,7 @@ export function createRequestTracker({ store, actions }) {
   async function trackRead(key, request, applyResponse) {
     const sequence = ++lastSequence;
     const response = await trackRequest(request);
-    if (sequence < appliedSequences.get(key)) return;
-    appliedSequences.set(key, sequence);
-    applyResponse(response);
+    if (acceptSequence(key, sequence)) applyResponse(response);
   }
 
   /** Calls `reloadRecord` before it rejects for a record that changed or was deleted elsewhere. */
@@ -42,10 +57,6 @@ export function createRequestTracker({ store, actions }) {
       if (isOutdated) await reloadRecord().catch(ignoreError);
       throw error;
     }
-  }
-
-  function discardPendingReads(key) {
-    appliedSequences.set(key, ++lastSequence);
   }
 
   return { trackRequest, trackRead, trackWrite, discardPendingReads };

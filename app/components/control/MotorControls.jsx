@@ -34,7 +34,8 @@ export function MotorControls({ device }) {
   const sliderPct = Math.round(targetPct ?? device.positionPct);
 
   function commitPosition(positionPct) {
-    sendCommand('position', positionPct);
+    // The connection may have dropped during the drag.
+    if (isLive) sendCommand('position', positionPct);
     setDragPct(null);
   }
 
