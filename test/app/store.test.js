@@ -83,7 +83,7 @@ test('a command never returns to an earlier state', async () => {
   assert.deepEqual(outcomes, ['timeout', 'timeout', 'late', 'late']);
 });
 
-test('the wait for a command ends even when every poll hangs', async (context) => {
+test('the wait for a command ends even when its poll hangs', async (context) => {
   const { getState, actions, calls } = await startStore();
   const clock = install({
     toFake: ['Date', 'setTimeout', 'clearTimeout', 'setInterval', 'clearInterval'],
@@ -94,7 +94,19 @@ test('the wait for a command ends even when every poll hangs', async (context) =
   await clock.tickAsync(12_000);
   assert.equal((await result).status, 'timeout');
   assert.equal(getState().outgoingCommands.vent, undefined);
-  assert.equal(calls.filter(({ name }) => name === 'sendCommand').length, 1);
+  assert.deepEqual(
+    calls.map(({ name }) => name),
+    ['sendCommand', 'getCommand'],
+  );
+});
+
+test('the timeout of an old request does not override a later success', async () => {
+  const { getState, actions, calls } = await startStore();
+  const requests = [actions.loadDevices(), actions.loadUser()];
+  calls[1].resolve(USER);
+  calls[0].reject(new ApiError('no_connection'));
+  await Promise.allSettled(requests);
+  assert.equal(getState().connectionError, null);
 });
 
 test('a response that arrives after the session ended stores nothing', async () => {

@@ -1,0 +1,148 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import axios from 'axios';
+import * as SecureStore from 'expo-secure-store';
+import { AppState } from 'react-native';
+import { createClient } from '../../app/api/client';
+import { tokenStorage } from '../../app/services/tokenStorage';
+import {
+  advanceTime,
+  crashReporter,
+  createBackend,
+  getButton,
+  pressButton,
+  pressControl,
+  renderApp,
+  UNIT_LABEL,
+} from './support/renderApp';
+
+const BASE_URL = 'https://pushrod.example';
+const TOKEN_LIFETIME_MS = 15 * 60_000;
+
+let backend;
+let unit;
+
+const createTokens = (name) => ({
+  accessToken: `${name}-access`,
+  refreshToken: `${name}-refresh`,
+  expiresAt: Date.now() + TOKEN_LIFETIME_MS,
+});
+
+const ROUTES = {
+  '/me': () => backend.client.getUser(),
+  '/devices': () => backend.client.listDevices(),
+  '/auth/refresh': () => backend.client.getUser().then(() => createTokens('second')),
+  '/auth/sign-out': () => backend.client.signOut(),
+};
+
+/** Answers the real client's requests from the fake backend. */
+async function answerRequest({ url }) {
+  const headers = { 'x-server-time': String(Date.now()) };
+  try {
+    return { status: 200, headers, data: await ROUTES[url]() };
+  } catch (error) {
+    if (error.code === 'no_connection') throw error;
+    return { status: error.status, headers, data: { error: { code: error.code } } };
+  }
+}
+
+class SilentWebSocket {
+  close() {}
+}
+
+const startApp = () =>
+  renderApp(
+    createClient({ baseUrl: BASE_URL, tokenStorage, crashReporter, WebSocket: SilentWebSocket }),
+  );
+
+const getWebView = () => screen.UNSAFE_getByType('WebView');
+
+async function postTokens(url = `${BASE_URL}/auth/sign-in?client=app`) {
+  fireEvent(getWebView(), 'message', {
+    nativeEvent: { url, data: JSON.stringify(createTokens('first')) },
+  });
+  await advanceTime(0);
+  await advanceTime(1000);
+  await advanceTime(1000);
+}
+
+/** Signs in, and closes the app until the access token has expired. */
+async function signInAndQuit() {
+  await startApp();
+  await postTokens();
+  screen.unmount();
+  jest.setSystemTime(Date.now() + 2 * TOKEN_LIFETIME_MS);
+}
+
+async function expectSignedOut() {
+  expect(getWebView().props.source).toEqual({ uri: `${BASE_URL}/auth/sign-in?client=app` });
+  expect(await SecureStore.getItemAsync('session')).toBeNull();
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+}
+
+beforeEach(async () => {
+  backend = createBackend();
+  unit = backend.addUnit({ ...UNIT_LABEL, claim: { name: 'Greenhouse vent' } });
+  axios.defaults.adapter = answerRequest;
+  await tokenStorage.clearTokens();
+});
+
+test('takes the tokens only from the server’s origin, and keeps them in the keychain', async () => {
+  await startApp();
+  await postTokens(`${BASE_URL}.other.example/auth/sign-in`);
+  await expectSignedOut();
+
+  await postTokens(BASE_URL);
+  expect(getButton(/Greenhouse vent/)).toBeOnTheScreen();
+  expect(await SecureStore.getItemAsync('session')).toContain('first-refresh');
+  expect(await AsyncStorage.getItem('cache')).not.toContain('first-');
+});
+
+test('shows "No connection" with Retry when the hosted page does not load', async () => {
+  await startApp();
+  fireEvent(getWebView(), 'error', { nativeEvent: {} });
+  expect(screen.getByText('No connection')).toBeOnTheScreen();
+  await pressButton('Retry');
+  await expectSignedOut();
+});
+
+test('starts from the cache with no network and an expired token, and recovers', async () => {
+  await signInAndQuit();
+  backend.setReachable(false);
+  await startApp();
+  expect(screen.getByText('You are offline')).toBeOnTheScreen();
+  expect(getButton(/Greenhouse vent/)).toHaveTextContent(/Status unknown/);
+  expect(getButton('Add Device')).toBeDisabled();
+
+  backend.setReachable(true);
+  await advanceTime(3000);
+  expect(screen.queryByText('You are offline')).toBeNull();
+  expect(await SecureStore.getItemAsync('session')).toContain('second-refresh');
+});
+
+test('returns to Sign-in and clears the cache when the refresh is refused', async () => {
+  await signInAndQuit();
+  await backend.client.signOut();
+  await startApp();
+  await expectSignedOut();
+});
+
+test('clears the keychain and the cache on Sign out', async () => {
+  await startApp();
+  await postTokens();
+  await pressControl('tab', 'Account');
+  await pressButton('Sign out');
+  await expectSignedOut();
+});
+
+test('refreshes on return from the background', async () => {
+  AppState.addEventListener.mockClear();
+  await startApp();
+  await postTokens();
+  unit.setWifi(false);
+  await act(async () =>
+    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')),
+  );
+  await advanceTime(0);
+  expect(getButton(/Greenhouse vent/)).toHaveTextContent(/Offline/);
+});
