@@ -28,12 +28,14 @@ export function DevicesScreen({ navigation, selectedDeviceId }) {
     onPress: () => navigation.navigate('AddDevice'),
   };
 
-  // A reset, because beside the list pane the stack may hold another device's screens.
+  // Beside the list pane, the stack may hold another device's screens, so this replaces them.
+  // The state keeps its key, or the browser's history would lose the Devices entry.
   const openDevice = useCallback(
-    (deviceId) =>
-      navigation.reset({
-        routes: [navigation.getState().routes[0], { name: 'Device', params: { deviceId } }],
-      }),
+    (deviceId) => {
+      const state = navigation.getState();
+      const deviceRoute = { key: deviceId, name: 'Device', params: { deviceId } };
+      navigation.reset({ ...state, index: 1, routes: [state.routes[0], deviceRoute] });
+    },
     [navigation],
   );
 

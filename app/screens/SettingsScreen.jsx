@@ -48,12 +48,12 @@ function SettingsForm({ device, settings }) {
   return (
     <Form form={form} status={<PendingSyncBadge record={settings} />}>
       <TextField {...getFieldProps('name')} />
+      <TimeZoneField {...getFieldProps('timeZone')} />
       <NumberField {...getFieldProps('strokeTimeS')} suffix={t('units.secondsSign')} />
       <NumberField {...getFieldProps('maxRunS')} suffix={t('units.secondsSign')} />
       {maxRunS < strokeTimeS && <Notice tone="warning" message={t('settings.shortRunLimit')} />}
       <ToggleField {...getFieldProps('invert')} />
       <NumberField {...getFieldProps('tempOffsetC')} suffix={t('units.degrees', { tempUnit })} />
-      <TimeZoneField {...getFieldProps('timeZone')} />
       <Divider />
       <Text selectable variant="caption">
         {joinDetails(

@@ -12,6 +12,7 @@ export const DIRECTION_COLORS = { rise: 'accent', fall: 'cold' };
 export function GraphPlot({ layout, range, selectedPoint, width, height }) {
   const { t } = useTranslation();
   const { plot } = layout;
+  const latestPoint = layout.points.at(-1);
   const labelY = plot.bottom + LABEL_OFFSET;
 
   return (
@@ -42,6 +43,7 @@ export function GraphPlot({ layout, range, selectedPoint, width, height }) {
         strokeLinecap="round"
         strokeLinejoin="round"
       />
+      <Circle cx={latestPoint.x} cy={latestPoint.y} r={3.5} fill={Color.text} />
       {selectedPoint && <Cursor plot={plot} {...selectedPoint} />}
     </Svg>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatTemperature } from '../../helpers/format';
 import { useIsLive, useTempUnit } from '../../hooks/useAppStore';
+import { useBreakpoints } from '../../hooks/useBreakpoints';
 import { useResource } from '../../hooks/useResource';
 import { Color, Gap, Radius } from '../../theme';
 import { EmptyState, LoadingState } from '../EmptyState';
@@ -19,13 +20,14 @@ export function HistoryCard({ device, events }) {
   const { t } = useTranslation();
   const tempUnit = useTempUnit();
   const isLive = useIsLive(device);
+  const { isCompact } = useBreakpoints();
   const [range, setRange] = useState(RANGES[0]);
   const { data: readings, ...polling } = useResource(device.id, range, POLL_INTERVAL_MS);
 
   return (
     <Card style={styles.card}>
       <Row gap={Gap.tiny} style={layoutStyles.spread}>
-        <Text variant="title" color={isLive ? 'text' : 'secondaryText'}>
+        <Text variant={isCompact ? 'heading' : 'title'} color={isLive ? 'text' : 'secondaryText'}>
           {formatTemperature(device.lastTempC, tempUnit)}
         </Text>
         <SegmentedControl
