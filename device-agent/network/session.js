@@ -55,7 +55,6 @@ export function createSession({ controller, storage, clock, firmware, logger, se
 
   function handleConfig(message) {
     if (config && message.version <= config.version) return;
-    if (message.deviceId !== config?.deviceId) uploader.stopUpload();
     clearTimeout(handshakeTimeout);
     config = message;
     controller.applyConfig(config);

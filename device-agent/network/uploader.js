@@ -19,10 +19,7 @@ export function createUploader({ storage, sendBatch }) {
       timeout ??= setTimeout(sendOldestBatch);
     },
 
-    stopUpload() {
-      clearTimeout(timeout);
-      timeout = null;
-    },
+    stopUpload: () => clearTimeout(timeout),
 
     handleAck({ batchId }) {
       if (batchId !== pendingBatchId) return;

@@ -55,6 +55,16 @@ describe('record times', () => {
     assert.equal(getReadingTimes(unit)[0], offlineTime);
   });
 
+  test('of a boot that never learns the time continue from the last record', async () => {
+    const unit = startUnit();
+    const firstTime = await logReadingOffline(unit, '1970-01-01');
+    unit.connect();
+    await logReadingOffline(unit, '1970-01-01');
+    unit.reboot();
+    unit.connect();
+    assert.deepEqual(getReadingTimes(unit), [firstTime, firstTime + MINUTE_MS]);
+  });
+
   test('stay unique when the clock steps back by one sample interval', async () => {
     const unit = startUnit({ startTime: '2027-01-04T12:00:00Z' });
     await unit.feedSamples(20);

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import FakeTimers from '@sinonjs/fake-timers';
 import { createAgent } from '@pushrod/device-agent/agent';
+import { createInitialState } from '@pushrod/device-agent/controller/state';
 import { openStorage } from '@pushrod/device-agent/storage';
 import { DEFAULT_SETTINGS } from '@pushrod/domain/limits';
 import { uplinkSchema } from '@pushrod/domain/protocol';
@@ -28,6 +29,7 @@ function startAgent(t, options) {
   t.after(() => clock.uninstall());
   const sensor = createSimulatedSensor();
   const storage = openStorage(createTemporaryDirectory());
+  storage.saveState({ ...createInitialState(), deviceId: DEVICE_ID });
   const { outputs } = createSimulatedActuator({ clock });
   const agent = createAgent({ clock, outputs, sensor, storage, logger: { info() {} }, ...options });
 
@@ -39,9 +41,9 @@ function startAgent(t, options) {
       disconnect,
     });
     const getMessages = (type) => messages.filter((message) => message.type === type);
-    function answerTimeRequest() {
+    function answerTimeRequest(serverTime = clock.now) {
       const { requestId } = getMessages('time_request').at(-1);
-      session.handleMessage({ type: 'time_response', requestId, serverTime: clock.now });
+      session.handleMessage({ type: 'time_response', requestId, serverTime });
     }
     return { ...session, messages, disconnect, getMessages, answerTimeRequest };
   }
@@ -55,6 +57,15 @@ function startAgent(t, options) {
 
   return { clock, agent, sensor, storage, openConnection, connect };
 }
+
+const buildMove = (sequence) => ({
+  type: 'command',
+  id: randomUUID(),
+  sequence,
+  kind: 'extend',
+  targetPct: null,
+  deadline: Date.now() + 10_000,
+});
 
 const getTypes = ({ messages }) => messages.map(({ type }) => type);
 
@@ -102,20 +113,35 @@ test('an older configuration applies only as the first of a connection', (t) => 
 test('a command is acknowledged once, with the new state in place of a report', (t) => {
   const { clock, connect } = startAgent(t);
   const connection = connect();
-  const command = {
-    type: 'command',
-    id: randomUUID(),
-    sequence: 1,
-    kind: 'extend',
-    targetPct: null,
-    deadline: clock.now + 10_000,
-  };
+  const command = buildMove(1);
   connection.messages.length = 0;
   connection.handleMessage(command);
   connection.handleMessage(command);
   clock.tick(500);
   assert.deepEqual(getTypes(connection), ['command_ack']);
   assert.equal(connection.messages[0].state.motorState, 'extending');
+});
+
+test('sequence numbers start over on a new connection', (t) => {
+  const { connect } = startAgent(t);
+  for (const sequence of [8, 1]) {
+    const connection = connect();
+    connection.handleMessage(buildMove(sequence));
+    assert.equal(connection.getMessages('command_ack')[0].failureReason, null);
+    connection.close();
+  }
+});
+
+test("a record from before the connection is sent in the server's time", async (t) => {
+  const { clock, openConnection } = startAgent(t);
+  const serverStartTime = clock.now + 3_600_000;
+  await clock.tickAsync(1000);
+  const connection = openConnection();
+  connection.answerTimeRequest(serverStartTime + 1000);
+  connection.handleMessage(CONFIG);
+  await clock.tickAsync(100);
+  const [{ records }] = connection.getMessages('record_batch');
+  assert.deepEqual(records, [{ type: 'reading', at: serverStartTime, tempC: 20 }]);
 });
 
 test('a batch is sent again, unchanged, until the server acknowledges it', async (t) => {

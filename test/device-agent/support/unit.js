@@ -93,6 +93,9 @@ export function startUnit({
         .map((entry) => recordSchema.parse(controller.resolveRecord(entry)))
         .filter((record) => record.type === type),
 
+    getActionTimes: () =>
+      unit.getRecords('action').map(({ at }) => new Date(at).toISOString().replace('.000', '')),
+
     boot() {
       controller = createController({
         clock,
