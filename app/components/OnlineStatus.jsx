@@ -1,21 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { joinDetails } from '../helpers/format';
-import { useIsLive, useIsOffline } from '../hooks/useAppStore';
+import { useIsConnected, useIsLive } from '../hooks/useAppStore';
 import { Color, Gap, Radius } from '../theme';
 import { layoutStyles, Row } from './Layout';
 import { Text } from './Text';
 
 export function OnlineStatus({ device, detail }) {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
+  const isConnected = useIsConnected();
   const isLive = useIsLive(device);
   const status = joinDetails(t(isLive ? 'device.online' : 'device.offline'), detail);
   return (
     <Row gap={Gap.small}>
       <View style={[styles.ring, isLive && styles.dot]} />
       <Text variant="caption" style={layoutStyles.shrink}>
-        {isOffline ? t('device.unknown') : status}
+        {isConnected ? status : t('device.unknown')}
       </Text>
     </Row>
   );

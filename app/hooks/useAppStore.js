@@ -11,9 +11,11 @@ export const useClient = () => useContext(AppStoreContext).client;
 
 export const useIsOffline = () => useAppStore((state) => state.connectionError !== null);
 
+export const useIsConnected = () => useAppStore((state) => state.isConnected);
+
 export const useTempUnit = () => useAppStore((state) => state.user?.tempUnit);
 
 export const useDevice = (deviceId) => useAppStore((state) => state.devices?.[deviceId]);
 
 /** Whether the device's state is current: both the unit and the app reach the server. */
-export const useIsLive = (device) => !useIsOffline() && device.online;
+export const useIsLive = (device) => useIsConnected() && device.online;

@@ -5,7 +5,7 @@ import { StatusTiles } from '../components/control/StatusTiles';
 import { DeviceOfflineNotice, WarningNotice } from '../components/DeviceNotices';
 import { Column, layoutStyles, ScrollContent } from '../components/Layout';
 import { Notice } from '../components/Notice';
-import { useIsOffline } from '../hooks/useAppStore';
+import { useIsConnected } from '../hooks/useAppStore';
 import { useBreakpoints } from '../hooks/useBreakpoints';
 
 const ACTIVITY_ROW_COUNTS = { below: 3, beside: 7 };
@@ -13,7 +13,7 @@ const ACTIVITY_ROW_COUNTS = { below: 3, beside: 7 };
 export function ControlScreen({ device, navigation }) {
   const { t } = useTranslation();
   const { hasTwoColumns } = useBreakpoints();
-  const isUnitOffline = !useIsOffline() && !device.online;
+  const isUnitOffline = useIsConnected() && !device.online;
   const columnStyle = hasTwoColumns && layoutStyles.fill;
 
   return (

@@ -15,6 +15,8 @@ const INITIAL_STATE = {
   sessionStatus: 'restoring',
   /** `no_connection` or `unavailable` while the server does not answer. */
   connectionError: null,
+  /** Also false at a cold start, until the first response: the cache alone proves nothing. */
+  isConnected: false,
   user: null,
   /** Devices by id, in list order; null until they are loaded. */
   devices: null,

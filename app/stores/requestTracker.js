@@ -20,9 +20,15 @@ export function createRequestTracker({ store, actions }) {
   const discardPendingReads = (key) => acceptSequence(key, ++lastSequence);
 
   function setConnectionError(connectionError) {
-    if (store.getState().connectionError === connectionError) return;
-    store.setState({ connectionError });
-    if (connectionError || Date.now() - recoveryTime < MIN_RECOVERY_INTERVAL_MS) return;
+    const isConnected = connectionError === null;
+    const state = store.getState();
+    if (state.connectionError === connectionError && state.isConnected === isConnected) return;
+    store.setState({ connectionError, isConnected });
+    if (isConnected && state.connectionError) refreshAfterRecovery();
+  }
+
+  function refreshAfterRecovery() {
+    if (Date.now() - recoveryTime < MIN_RECOVERY_INTERVAL_MS) return;
     recoveryTime = Date.now();
     actions.refreshVisibleData();
   }

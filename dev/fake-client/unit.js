@@ -43,7 +43,6 @@ export function createFakeUnit({
     executeCommand: controller.executeCommand,
     close: controller.close,
     setTemperature: sensor.setTemperature,
-    setSensorBroken: sensor.setBroken,
 
     setWifi(value) {
       unit.hasWifi = value;

@@ -120,6 +120,13 @@ test('starts from the cache with no network and an expired token, and recovers',
   expect(await SecureStore.getItemAsync('session')).toContain('second-refresh');
 });
 
+test('does not show a cached unit as online before the server has answered', async () => {
+  await signInAndQuit();
+  axios.defaults.adapter = () => new Promise(() => {});
+  await startApp();
+  expect(getButton(/Greenhouse vent/)).toHaveTextContent(/Status unknown/);
+});
+
 test('returns to Sign-in and clears the cache when the refresh is refused', async () => {
   await signInAndQuit();
   await backend.client.signOut();
