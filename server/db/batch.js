@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { getTableColumns, sql } from 'drizzle-orm';
 
-const MAX_BATCH_SIZE = 500;
+const MAX_BATCH_SIZE = 1000;
 
 /**
  * Turns a function of many items into a function of one. One batch runs at a time, and the items
@@ -55,6 +55,14 @@ export function listInsertValues(table, values) {
   return sql.join(expressions, sql`, `);
 }
 
-/** The columns of a common table expression that returns whole rows of `table`. */
-export const selectColumns = (expression, table) =>
-  Object.fromEntries(Object.keys(getTableColumns(table)).map((key) => [key, expression[key]]));
+/**
+ * Selects columns of `table`, or of a common table expression that returns its rows, as one JSON
+ * object with ISO times. That decodes several times faster than Drizzle maps separate columns.
+ */
+export function selectAsJson(table, source = table) {
+  const pairs = Object.entries(getTableColumns(table)).map(([key, { dataType }]) => {
+    const isoTime = sql`to_char(${source[key]} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+    return sql`${sql.raw(`'${key}'`)}, ${dataType === 'date' ? isoTime : source[key]}`;
+  });
+  return sql`json_build_object(${sql.join(pairs, sql`, `)})`;
+}

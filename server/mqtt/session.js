@@ -17,6 +17,7 @@ export function createUnitSession(services, { serial, connectionId, sendMessage 
   let lastHeardTime = clock.now();
   let hasHandshake = false;
   let reportedRuleState;
+  let pendingAck;
 
   const storeReport = (fields) =>
     reports.storeReport({ serial, connectionId, lastSeen: new Date(lastHeardTime), ...fields });
@@ -37,11 +38,17 @@ export function createUnitSession(services, { serial, connectionId, sendMessage 
     bus.pushToAccount(device.ownerId, { type: 'config_changed', deviceId: device.id });
   }
 
+  /** An acknowledgement is cumulative, so batches that were committed together need only one. */
+  function acknowledgeBatch(batchId) {
+    clearImmediate(pendingAck);
+    pendingAck = setImmediate(sendMessage, { type: 'record_ack', batchId });
+  }
+
   const handlers = {
     async handshake({ firmware }) {
       hasHandshake = true;
       const device = await storeCurrentReport({ firmware });
-      const hasRecentStop = device?.lastStopAt > clock.now() - COMMAND_TIMEOUT_MS;
+      const hasRecentStop = Date.parse(device?.lastStopAt) > clock.now() - COMMAND_TIMEOUT_MS;
       if (hasRecentStop) await commands.deliverPendingStops(serial);
       await config.sendConfig(serial);
     },
@@ -62,7 +69,7 @@ export function createUnitSession(services, { serial, connectionId, sendMessage 
       const invalidCount = batch.records.length - validRecords.length;
       if (invalidCount > 0) logger.warn({ serial, invalidCount }, 'Dropped invalid records');
       await records.storeBatch({ serial, deviceId: batch.deviceId, records: validRecords });
-      sendMessage({ type: 'record_ack', batchId: batch.batchId });
+      acknowledgeBatch(batch.batchId);
     },
   };
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { ApiError } from '@pushrod/domain/errors';
 import { COMMAND_TIMEOUT_MS } from '@pushrod/domain/limits';
 import { and, eq, getTableColumns, gt, inArray, lte, notExists, sql } from 'drizzle-orm';
-import { createBatcher, defineInputTable, listInsertValues, selectColumns } from '../db/batch.js';
+import { createBatcher, defineInputTable, listInsertValues, selectAsJson } from '../db/batch.js';
 import { commands, devices, units } from '../db/schema.js';
 import { serializeCommand } from './serializers.js';
 
@@ -41,7 +41,7 @@ function prepareInsert(db) {
     .as(db.insert(commands).select(rows).onConflictDoNothing().returning());
   return db
     .with(inserted)
-    .select({ command: selectColumns(inserted, commands), connectionId: units.connectionId })
+    .select({ command: selectAsJson(commands, inserted), connectionId: units.connectionId })
     .from(inserted)
     .innerJoin(devices, eq(devices.id, inserted.deviceId))
     .innerJoin(units, eq(units.serial, devices.serial))
@@ -65,13 +65,13 @@ export function createCommandService({ db, bus, clock }) {
 
   function deliverCommand({ command, connectionId }) {
     const { id, sequence, kind, targetPct } = command;
-    const deadline = command.deadline.getTime();
+    const deadline = Date.parse(command.deadline);
     bus.sendToUnit(connectionId, { type: 'command', id, sequence, kind, targetPct, deadline });
   }
 
   async function deliverPendingStops(serial) {
     const rows = await db
-      .select({ command: commands, connectionId: units.connectionId })
+      .select({ command: selectAsJson(commands), connectionId: units.connectionId })
       .from(commands)
       .innerJoin(devices, eq(devices.id, commands.deviceId))
       .innerJoin(units, eq(units.serial, devices.serial))

@@ -1,5 +1,5 @@
 import { and, eq, getTableColumns, isNotNull, isNull, ne, or, sql } from 'drizzle-orm';
-import { createBatcher, defineInputTable, selectColumns } from '../db/batch.js';
+import { createBatcher, defineInputTable, selectAsJson } from '../db/batch.js';
 import { commands, devices, units } from '../db/schema.js';
 import { serializeCommand, serializeDevice } from './serializers.js';
 import { nextRevision } from './versions.js';
@@ -71,9 +71,9 @@ function prepareUpdate(db) {
   return db
     .with(updatedUnits, updatedCommands)
     .select({
-      unit: selectColumns(updatedUnits, units),
-      device: devices,
-      command: selectColumns(updatedCommands, commands),
+      unit: selectAsJson(units, updatedUnits),
+      device: selectAsJson(devices),
+      command: selectAsJson(commands, updatedCommands),
     })
     .from(updatedUnits)
     .leftJoin(devices, eq(devices.serial, updatedUnits.serial))
@@ -118,19 +118,22 @@ export function createReportService({ db, bus }) {
     });
     const rowsBySerial = new Map(rows.map((row) => [row.unit.serial, row]));
     for (const { unit, device } of rowsBySerial.values()) {
-      if (device)
+      if (device.id)
         bus.pushToAccount(device.ownerId, {
           type: 'device',
           device: serializeDevice(device, unit),
         });
     }
     for (const { device, command } of rows) {
-      if (command)
+      if (command.id)
         bus.pushToAccount(device.ownerId, { type: 'command', command: serializeCommand(command) });
     }
     return reports.map(({ serial, connectionId }) => {
       const row = rowsBySerial.get(serial);
-      return { isCurrent: row?.unit.connectionId === connectionId, device: row?.device };
+      return {
+        isCurrent: row?.unit.connectionId === connectionId,
+        device: row?.device.id && row.device,
+      };
     });
   }
 
