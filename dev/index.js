@@ -63,7 +63,7 @@ function startUnit({ name, serial, claimCode, secret, climate, offlineMs }) {
     serial,
     secret,
     stateDirectory: join(STATE_DIRECTORY, serial),
-    temperature: climate && (() => computeTemperature(climate, Date.now())),
+    getTemperature: climate && (() => computeTemperature(climate, Date.now())),
     hasWifi: !offlineMs,
   });
   return { ...unit, name, claimCode };

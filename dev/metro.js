@@ -13,8 +13,7 @@ async function waitForBundle(metroUrl) {
   let page;
   while (!(page = await fetchPage())) await sleep(POLL_INTERVAL_MS);
   const [, bundlePath] = (await page.text()).match(/<script src="([^"]+)"/) ?? [];
-  if (!bundlePath)
-    throw new Error(`Expo answered ${page.status} with no web client at ${metroUrl}`);
+  if (!bundlePath) throw new Error(`${metroUrl} answered ${page.status} with no web client`);
   await (await fetch(new URL(bundlePath, metroUrl))).arrayBuffer();
 }
 
@@ -31,7 +30,8 @@ export function startMetro({ port, apiUrl, lanAddress, onExit }) {
     env: {
       ...process.env,
       API_URL: apiUrl,
-      EXPO_OFFLINE: '1',
+      // Expo Go on an iPhone needs a signed-in CLI, and offline mode is anonymous.
+      ...(!lanAddress && { EXPO_OFFLINE: '1' }),
       EXPO_NO_TELEMETRY: '1',
       REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress,
     },

@@ -8,4 +8,7 @@ config.watchFolders = ['app', 'dev', 'device-agent', 'domain', 'node_modules'].m
   path.join(__dirname, '../..', directory),
 );
 
+// Each write of a unit's state would otherwise start a Fast Refresh.
+config.resolver.blockList = [config.resolver.blockList, /(^|[\\/])\.state([\\/]|$)/].flat();
+
 module.exports = config;

@@ -16,7 +16,7 @@ const INITIAL_STATE = {
   reportedAt: null,
 };
 
-/** The records that the server holds for one claim on `unit`. */
+/** The records that the server stores for one claim on `unit`. */
 export function createFakeDevice({ unit, ownerId, name, timeZone, clock, publishMessage }) {
   const deviceId = createId();
   const state = { ...INITIAL_STATE };
@@ -70,7 +70,7 @@ export function createFakeDevice({ unit, ownerId, name, timeZone, clock, publish
 
     receiveState(changes) {
       Object.assign(state, unit.hasWifi && { reportedAt: formatTime(clock.Date.now()) }, changes);
-      revision += 1;
+      revision = Math.max(revision + 1, clock.Date.now());
       publishMessage({ type: 'device', device: getDevice() });
       publishMessage({ type: 'config_changed', deviceId });
     },

@@ -6,8 +6,8 @@ import { createId, formatTime } from './records.js';
 function addClaimedUnit(backend, seed) {
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   const endTime = Date.now() - (seed.offlineMs ?? 0);
-  const temperature = () => computeTemperature(seed.climate, Date.now());
-  const unit = backend.addUnit({ ...seed, temperature, claim: { name: seed.name, timeZone } });
+  const getTemperature = () => computeTemperature(seed.climate, Date.now());
+  const unit = backend.addUnit({ ...seed, getTemperature, claim: { name: seed.name, timeZone } });
   const { device } = unit;
 
   const events = seed.events.map((event) => device.saveRule('events', event));

@@ -11,12 +11,12 @@ const EMPTY_CONFIG = { deviceId: null, version: 0, settings: null, events: [], t
 export function createFakeUnit({
   serial,
   claimCode,
-  temperature,
+  getTemperature,
   positionPct,
   hasWifi = true,
   clock,
 }) {
-  const sensor = createSimulatedSensor(temperature);
+  const sensor = createSimulatedSensor(getTemperature);
   const unit = { serial, claimCode, hasWifi, isIgnoringCommands: false, device: null };
   const controller = createController({
     clock,

@@ -5,7 +5,7 @@ const EVERY_DAY = WEEKDAYS | WEEKEND;
 const EXTEND = { action: 'extend', targetPct: null, enabled: true };
 const RETRACT = { action: 'retract', targetPct: null, enabled: true };
 const LATCHING = { mode: 'latching', durationS: null };
-const moveTo = (targetPct) => ({ action: 'position', targetPct, enabled: true });
+const createMove = (targetPct) => ({ action: 'position', targetPct, enabled: true });
 
 export const TEST_LOGIN = { email: 'owner@example.com', password: 'greenhouse' };
 
@@ -19,12 +19,12 @@ export const CLAIMED_UNITS = [
     climate: { meanC: 21, dailyAmplitudeC: 7 },
     positionPct: 0,
     events: [
-      { direction: 'rise', thresholdC: 28, hysteresisC: 2, ...moveTo(80) },
-      { direction: 'rise', thresholdC: 24, hysteresisC: 2, ...moveTo(40) },
+      { direction: 'rise', thresholdC: 28, hysteresisC: 2, ...createMove(80) },
+      { direction: 'rise', thresholdC: 24, hysteresisC: 2, ...createMove(40) },
       { direction: 'fall', thresholdC: 18, hysteresisC: 2, ...RETRACT },
     ],
     timers: [
-      { time: '07:00', days: EVERY_DAY, ...moveTo(30), mode: 'timed', durationS: 600 },
+      { time: '07:00', days: EVERY_DAY, ...createMove(30), mode: 'timed', durationS: 600 },
       { time: '12:30', days: WEEKEND, ...EXTEND, ...LATCHING, enabled: false },
       { time: '20:30', days: WEEKDAYS, ...RETRACT, ...LATCHING },
     ],

@@ -31,7 +31,7 @@ function listEventFirings(events, readings) {
 function listTimerFirings(rule, { timeZone, startTime, endTime }) {
   const firings = [];
   let at = getNextOccurrence(rule, timeZone, startTime);
-  // A period that is still running is left out, since no unit holds its return.
+  // An unfinished period is omitted, since the unit has no pending return for it.
   for (; at + rule.durationS * 1000 <= endTime; at = getNextOccurrence(rule, timeZone, at)) {
     firings.push({ at, rule, triggerType: 'timer' });
     if (rule.mode === 'timed') {

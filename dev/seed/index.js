@@ -65,7 +65,7 @@ async function seedDevice(services, { ownerId, unit, stateDirectory }) {
 /** Fills a new database, and replaces the units' state to match. Later calls do nothing. */
 export async function seedDatabase(services, stateDirectory) {
   const { db } = services;
-  // The spare unit is stored last, so without it the database is new or its seeding was cut short.
+  // The spare unit is stored last, so without it the database is new or its seeding was interrupted.
   const spareUnit = await db.query.units.findFirst({
     where: ({ serial }, { eq }) => eq(serial, SPARE_UNIT.serial),
   });

@@ -1,19 +1,14 @@
-/**
- * The controller's sensor driver. A temperature is a number in °C, or a function that returns the
- * current one.
- */
-export function createSimulatedSensor(temperature = 20) {
+/** The controller's sensor driver. It reads `getTemperature`, in °C, until a value is set. */
+export function createSimulatedSensor(getTemperature = () => 20) {
   let isBroken = false;
 
-  const getTemperature = () => (typeof temperature === 'function' ? temperature() : temperature);
-
   return {
-    getTemperature,
+    getTemperature: () => getTemperature(),
     readTemperature: async () => (isBroken ? null : getTemperature()),
     isBroken: () => isBroken,
 
-    setTemperature(value) {
-      temperature = value;
+    setTemperature(tempC) {
+      getTemperature = () => tempC;
     },
 
     setBroken(value) {

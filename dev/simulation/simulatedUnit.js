@@ -22,7 +22,7 @@ export function createSimulatedUnit({
   secret,
   stateDirectory,
   clock = globalThis,
-  temperature,
+  getTemperature,
   positionPct = 0,
   strokeTimeS,
   hasWifi = true,
@@ -33,7 +33,7 @@ export function createSimulatedUnit({
   const storage = openStorage(directory);
   if (!storage.loadState()) storage.saveState(createInitialState({ positionPct }));
 
-  const sensor = createSimulatedSensor(temperature);
+  const sensor = createSimulatedSensor(getTemperature);
   const actuator = createSimulatedActuator({
     clock,
     strokeTimeS,
