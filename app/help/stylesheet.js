@@ -1,9 +1,13 @@
 import { Color, FontSize, Gap, Radius, Size } from '../theme.js';
 import { FONT_URL } from './font.js';
 
+const formatRem = (sizePx) => `${sizePx / 16}rem`;
+
+// The @supports rule makes 1rem follow Dynamic Type on iOS. On macOS that font is a fixed 13px.
 export const STYLESHEET = `
   @font-face { font-family: Manrope; src: url(${FONT_URL}); }
   :root { color-scheme: dark; -webkit-text-size-adjust: 100%; }
+  @supports (-webkit-touch-callout: none) { :root { font: -apple-system-body; } }
   * { box-sizing: border-box; margin: 0; }
   body {
     max-width: ${Size.form}px;
@@ -11,12 +15,12 @@ export const STYLESHEET = `
     padding: 0 ${Gap.large}px;
     background: ${Color.background};
     color: ${Color.secondaryText};
-    font: ${FontSize.body}px/1.55 Manrope, system-ui, sans-serif;
+    font: ${formatRem(FontSize.body)}/1.55 Manrope, system-ui, sans-serif;
   }
   h2, h3, b { font: inherit; }
   h3, b, dt, summary { color: ${Color.text}; }
-  h2 { padding: ${Gap.small}px 0; font-size: ${FontSize.caption}px; }
-  h3 { font-size: ${FontSize.cardTitle}px; }
+  h2 { padding: ${Gap.small}px 0; font-size: ${formatRem(FontSize.caption)}; }
+  h3 { font-size: ${formatRem(FontSize.cardTitle)}; }
   * + h3 { margin-top: ${Gap.small}px; }
   section {
     margin-bottom: ${Gap.large}px;
@@ -33,7 +37,7 @@ export const STYLESHEET = `
     justify-content: space-between;
     gap: ${Gap.medium}px;
     padding: ${Gap.large}px ${Gap.tiny}px ${Gap.large}px 0;
-    font-size: ${FontSize.cardTitle}px;
+    font-size: ${formatRem(FontSize.cardTitle)};
     line-height: 1.3;
     cursor: pointer;
     -webkit-tap-highlight-color: ${Color.transparent};
@@ -59,7 +63,7 @@ export const STYLESHEET = `
     border-radius: ${Radius.control}px;
     background: ${Color.background};
   }
-  figcaption, pre { margin-top: ${Gap.small}px; font-size: ${FontSize.caption}px; }
+  figcaption, pre { margin-top: ${Gap.small}px; font-size: ${formatRem(FontSize.caption)}; }
   svg { display: block; max-width: 400px; margin: 0 auto; }
   pre { color: ${Color.text}; white-space: pre-wrap; }
   .caution { background: ${Color.accentSurface}; color: ${Color.accent}; }

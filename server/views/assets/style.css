@@ -26,6 +26,13 @@
   --inactive: #857f7f;
 }
 
+/* Makes 1rem follow Dynamic Type on iOS. On macOS this font is a fixed 13px. */
+@supports (-webkit-touch-callout: none) {
+  :root {
+    font: -apple-system-body;
+  }
+}
+
 * {
   box-sizing: border-box;
   margin: 0;
@@ -70,7 +77,7 @@ h1 {
 }
 
 header strong {
-  font-size: 2rem;
+  font-size: min(2rem, 12vw);
 }
 
 h1 {
