@@ -9,6 +9,7 @@ export const Color = {
   accent: '#FFB267',
   onAccent: '#211D1D',
   accentSurface: '#3B3024',
+  selection: '#FFB26766',
   online: '#34C759',
   error: '#FF6B6B',
   errorSurface: '#3A2424',
@@ -26,6 +27,9 @@ export const FontFamily = {
 };
 
 export const FontSize = { title: 32, heading: 22, cardTitle: 17, body: 15, caption: 13, axis: 11 };
+
+/** The limit of the system's text scaling, for text that can neither wrap nor scroll. */
+export const MAX_FONT_SCALE = 1.3;
 
 export const Gap = { tiny: 4, small: 8, medium: 12, large: 16, section: 24 };
 
@@ -46,4 +50,10 @@ export const Size = {
 };
 
 /** The minimum window width of each layout. */
-export const Breakpoint = { regular: 375, twoPanes: 800, twoColumns: 1200 };
+export const Breakpoint = {
+  compact: 360,
+  regular: 375,
+  tablet: 600,
+  twoPanes: 800,
+  twoColumns: 1200,
+};

@@ -1,4 +1,5 @@
 import { ApiError } from '@pushrod/domain/errors';
+import { ignoreError } from '../helpers/errors.js';
 
 const EXPIRY_MARGIN_MS = 30_000;
 
@@ -22,7 +23,9 @@ export function createSession({ http, tokenStorage }) {
       return null;
     });
     // A sign-out during the request must not be undone by its response.
-    if (tokens === expiredTokens) await storeTokens(newTokens);
+    if (tokens !== expiredTokens) return;
+    // A keychain error must not fail the waiting calls: the tokens in memory are valid.
+    await storeTokens(newTokens).catch(ignoreError);
   }
 
   const isUsable = ({ accessToken, expiresAt }, refusedToken) =>

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Color, Gap, Radius, Size } from '../theme';
+import { Color, Gap, MAX_FONT_SCALE, Radius, Size } from '../theme';
 import { Icon, Spinner } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -37,7 +37,12 @@ export function Button({
       style={[styles.button, styles[shape], { backgroundColor: Color[background] }, style]}
     >
       {isBusy ? <Spinner color={foreground} /> : icon && <Icon name={icon} color={foreground} />}
-      <Text isBold color={foreground} style={styles.label}>
+      <Text
+        isBold
+        color={foreground}
+        maxFontSizeMultiplier={shape === 'bar' ? undefined : MAX_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

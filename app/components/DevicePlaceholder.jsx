@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, LoadingState } from './EmptyState';
 
-/** Takes the place of a screen whose device is loading or gone. Its props come from usePolling. */
+/** Replaces a screen whose device is loading or removed. Its props come from usePolling. */
 export function DevicePlaceholder({ isLoaded, ...polling }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { describeError } from '../helpers/descriptions';
 import { useAppStore } from '../hooks/useAppStore';
 import { Gap, Size } from '../theme';
 import { Button } from './Button';
@@ -32,14 +33,14 @@ export function ErrorState({ code, onRetry }) {
   return (
     <EmptyState
       icon="cloud-offline-outline"
-      title={t([`errors.${code}`, 'errors.internal_error'])}
+      title={describeError(code)}
       message={code === 'no_connection' && t('connection.advice')}
       action={{ label: t('common.retry'), onPress: onRetry }}
     />
   );
 }
 
-/** Takes the place of data that is neither loaded nor cached. Its props come from usePolling. */
+/** The placeholder for data that is neither loaded nor cached. Its props come from usePolling. */
 export function LoadingState({ error, reloadData }) {
   const connectionError = useAppStore((state) => state.connectionError);
   const code = connectionError ?? error?.code;

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Color, Gap, Radius } from '../theme';
 import { Icon } from './Icon';
 import { Fill, Row } from './Layout';
@@ -20,6 +21,7 @@ export function Notice({
   ...props
 }) {
   const { color, background } = TONES[tone];
+  useAnnouncement(props.role === 'alert' && title);
   return (
     <Row {...props} style={[styles.notice, { backgroundColor: Color[background] }, style]}>
       <Icon name={icon} color={color} />

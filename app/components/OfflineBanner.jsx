@@ -11,7 +11,6 @@ export function OfflineBanner() {
   return (
     <Notice
       role="alert"
-      aria-live="polite"
       tone="warning"
       icon="cloud-offline-outline"
       title={t(`connection.${connectionError}`)}

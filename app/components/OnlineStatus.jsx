@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { joinDetails } from '../helpers/format';
 import { useIsConnected, useIsLive } from '../hooks/useAppStore';
-import { Color, Gap, Radius } from '../theme';
+import { Color, Gap, MAX_FONT_SCALE, Radius } from '../theme';
 import { layoutStyles, Row } from './Layout';
 import { Text } from './Text';
 
@@ -14,7 +14,7 @@ export function OnlineStatus({ device, detail }) {
   return (
     <Row gap={Gap.small}>
       <View style={[styles.ring, isLive && styles.dot]} />
-      <Text variant="caption" style={layoutStyles.shrink}>
+      <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE} style={layoutStyles.shrink}>
         {isConnected ? status : t('device.unknown')}
       </Text>
     </Row>

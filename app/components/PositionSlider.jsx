@@ -1,5 +1,6 @@
 import { LIMITS } from '@pushrod/domain/limits';
 import Slider from '@react-native-community/slider';
+import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatPercent } from '../helpers/format';
 import { Color, Size } from '../theme';
@@ -11,10 +12,22 @@ const ACCESSIBILITY_ACTIONS = Object.keys(ACCESSIBILITY_STEPS).map((name) => ({ 
 
 /** Calls `onChange` while the thumb moves, and `onCommit` once when it is released. */
 export function PositionSlider({ label, value, disabled = false, onChange, onCommit }) {
-  // A screen reader's adjustment is not a drag, so the native slider reports no release for it.
+  const isDragging = useRef(false);
+
+  // A change by arrow key or screen reader has no release, so it commits at once.
+  function handleChange(nextValue) {
+    if (isDragging.current) onChange(nextValue);
+    else if (!disabled && nextValue !== value) onCommit(nextValue);
+  }
+
+  function endDrag(finalValue) {
+    isDragging.current = false;
+    onCommit(finalValue);
+  }
+
   function handleAccessibilityAction({ nativeEvent }) {
     const nextValue = value + ACCESSIBILITY_STEPS[nativeEvent.actionName];
-    if (!disabled) onCommit(Math.min(max, Math.max(min, nextValue)));
+    handleChange(Math.min(max, Math.max(min, nextValue)));
   }
 
   return (
@@ -35,8 +48,9 @@ export function PositionSlider({ label, value, disabled = false, onChange, onCom
         step={1}
         value={value}
         disabled={disabled}
-        onValueChange={onChange}
-        onSlidingComplete={onCommit}
+        onSlidingStart={() => (isDragging.current = true)}
+        onValueChange={handleChange}
+        onSlidingComplete={endDrag}
         minimumTrackTintColor={Color.accent}
         maximumTrackTintColor={Color.housing}
         thumbTintColor={Color.text}
@@ -47,5 +61,6 @@ export function PositionSlider({ label, value, disabled = false, onChange, onCom
 }
 
 const styles = StyleSheet.create({
-  slider: { height: Size.touchTarget },
+  // The style applies to a wrapper. As a row, it stretches Android's native view to its height.
+  slider: { flexDirection: 'row', height: Size.touchTarget },
 });

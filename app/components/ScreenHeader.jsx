@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Gap, Size } from '../theme';
+import { Gap, MAX_FONT_SCALE, Size } from '../theme';
 import { Icon } from './Icon';
 import { layoutStyles, Row } from './Layout';
 import { Heading } from './Text';
@@ -18,7 +18,13 @@ export function ScreenHeader({ title, variant = 'heading', backType = 'back', on
           <Icon name={BACK_ICONS[backType]} size={BACK_ICON_SIZE} />
         </Touchable>
       )}
-      <Heading level={1} variant={variant} style={layoutStyles.fill}>
+      <Heading
+        level={1}
+        variant={variant}
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={layoutStyles.fill}
+      >
         {title}
       </Heading>
       {children}

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Color, Gap, Radius } from '../theme';
+import { Color, Gap, MAX_FONT_SCALE, Radius } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -39,7 +39,11 @@ export function Segment({ text, isChecked, style, ...props }) {
       aria-checked={isChecked}
       style={[styles.segment, isChecked && styles.checkedSegment, style]}
     >
-      <Text isBold={isChecked} color={isChecked ? 'onAccent' : 'secondaryText'}>
+      <Text
+        isBold={isChecked}
+        color={isChecked ? 'onAccent' : 'secondaryText'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {text}
       </Text>
     </Touchable>

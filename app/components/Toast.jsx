@@ -1,6 +1,6 @@
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import FlashMessage, { showMessage } from 'react-native-flash-message';
-import { t } from '../locales/i18n';
+import { describeError } from '../helpers/descriptions';
 import { Color, Gap, Size } from '../theme';
 import { Notice } from './Notice';
 
@@ -8,25 +8,16 @@ const DURATIONS_MS = { success: 2000, error: 5000, warning: 8000 };
 
 export function showToast(message, tone) {
   showMessage({ message, tone, duration: DURATIONS_MS[tone] });
-  AccessibilityInfo.announceForAccessibility(message);
 }
 
-export const showError = ({ code }) =>
-  showToast(t([`errors.${code}`, 'errors.internal_error']), 'error');
+export const showError = ({ code }) => showToast(describeError(code), 'error');
 
 function Toast({ message: { message, tone } }) {
   return <Notice role="alert" tone={tone} title={message} style={styles.toast} />;
 }
 
 export function ToastHost() {
-  return (
-    <FlashMessage
-      position="top"
-      animated={false}
-
-      MessageComponent={Toast}
-    />
-  );
+  return <FlashMessage position="top" animated={false} MessageComponent={Toast} />;
 }
 
 const styles = StyleSheet.create({

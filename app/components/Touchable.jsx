@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { Platform, Pressable, StyleSheet } from 'react-native';
 import { Opacity, Size } from '../theme';
 
 const SPACE_KEY_ROLES = ['checkbox', 'radio', 'switch', 'tab'];
@@ -15,7 +15,8 @@ export function Touchable({ role = 'button', style, disabled, onPress, ...props 
   return (
     <Pressable
       {...props}
-      role={role}
+      // iOS has no trait for a tab, so VoiceOver would read it as plain text.
+      role={Platform.OS === 'ios' && role === 'tab' ? 'button' : role}
       disabled={disabled}
       onPress={onPress && (() => onPress())}
       onKeyDown={handleKeyDown}

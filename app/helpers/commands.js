@@ -2,11 +2,11 @@
 const getProgress = ({ status, ackedAt }) => Number(status !== 'sent') + Number(Boolean(ackedAt));
 
 /** The commands of both lists, newest first. Of two copies, the more advanced one is kept. */
-export function mergeCommands(heldCommands, receivedCommands) {
+export function mergeCommands(cachedCommands, receivedCommands) {
   const commandsById = new Map(receivedCommands.map((command) => [command.id, command]));
-  for (const command of heldCommands) {
-    const received = commandsById.get(command.id);
-    if (!received || getProgress(command) >= getProgress(received)) {
+  for (const command of cachedCommands) {
+    const receivedCommand = commandsById.get(command.id);
+    if (!receivedCommand || getProgress(command) >= getProgress(receivedCommand)) {
       commandsById.set(command.id, command);
     }
   }

@@ -11,6 +11,8 @@ import {
   joinDetails,
 } from './format.js';
 
+export const describeError = (code) => t([`errors.${code}`, 'errors.internal_error']);
+
 export const describeAction = (action, targetPct) =>
   t(`actions.${action}`, { target: formatPercent(targetPct) });
 

@@ -10,19 +10,19 @@ import {
 } from '@pushrod/domain/temperature';
 import { t } from '../locales/i18n.js';
 
-const DIFFERENCE = {
-  toDisplay: convertDifferenceFromCelsius,
-  toRecord: convertDifferenceToCelsius,
+const DIFFERENCE_CONVERSION = {
+  convertFromCelsius: convertDifferenceFromCelsius,
+  convertToCelsius: convertDifferenceToCelsius,
 };
 const CONVERSIONS = {
-  thresholdC: { toDisplay: convertFromCelsius, toRecord: convertToCelsius },
-  hysteresisC: DIFFERENCE,
-  tempOffsetC: DIFFERENCE,
+  thresholdC: { convertFromCelsius, convertToCelsius },
+  hysteresisC: DIFFERENCE_CONVERSION,
+  tempOffsetC: DIFFERENCE_CONVERSION,
 };
 
 export function formatField(name, value, tempUnit) {
   if (value === null) return '';
-  const displayValue = CONVERSIONS[name]?.toDisplay(value, tempUnit) ?? value;
+  const displayValue = CONVERSIONS[name]?.convertFromCelsius(value, tempUnit) ?? value;
   return String(Math.round(displayValue * 100) / 100);
 }
 
@@ -31,7 +31,7 @@ export function parseField(name, values, record) {
   const { [name]: text, tempUnit } = values;
   if (text !== '' && text === formatField(name, record[name], tempUnit)) return record[name];
   const value = parseDecimal(text);
-  return CONVERSIONS[name]?.toRecord(value, tempUnit) ?? value;
+  return CONVERSIONS[name]?.convertToCelsius(value, tempUnit) ?? value;
 }
 
 /** The `min`, `max` and `unit` of a field's hint and error message. */

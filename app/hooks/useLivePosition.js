@@ -3,7 +3,7 @@ import { useIsLive } from './useAppStore';
 import { useServerTime } from './useServerTime';
 
 const FRAME_INTERVAL_MS = 40;
-// Just over one poll interval: without a newer report, the app no longer knows that it moves.
+// Just over one poll interval: beyond it, the reported motor state is stale.
 const MAX_EXTRAPOLATION_MS = 6500;
 
 /** The device's position, extrapolated between the unit's reports. */

@@ -35,7 +35,7 @@ export function useRecordForm({
     if (savedRecord) notifySaved();
   }, [savedRecord]);
 
-  function showRefusal(error) {
+  function showSaveError(error) {
     const names = Object.keys(error.fields ?? {}).filter((name) => name in values);
     names.forEach((name) => form.setError(name, { type: error.code }, { shouldFocus: true }));
     if (names.length === 0) showError(error);
@@ -48,7 +48,7 @@ export function useRecordForm({
       form.reset(form.getValues());
       setSavedRecord(response);
     } catch (error) {
-      showRefusal(error);
+      showSaveError(error);
     }
   });
 

@@ -14,7 +14,7 @@ import { ControlScreen } from '../screens/ControlScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { ThermoScreen } from '../screens/ThermoScreen';
 import { TimersScreen } from '../screens/TimersScreen';
-import { Color, Gap, Size } from '../theme';
+import { Color, Gap, MAX_FONT_SCALE, Size } from '../theme';
 
 const Tab = createBottomTabNavigator();
 
@@ -78,6 +78,7 @@ function DeviceTabBar({ state, navigation }) {
               color={isSelected ? 'text' : 'secondaryText'}
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
               {t(`device.tabs.${name}`)}
             </Text>

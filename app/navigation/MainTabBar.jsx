@@ -5,7 +5,7 @@ import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
-import { Color, Gap, Radius, Size } from '../theme';
+import { Color, Gap, MAX_FONT_SCALE, Radius, Size } from '../theme';
 import { FORM_ROUTE_NAMES } from './stackOptions';
 
 const TAB_ICONS = { DevicesTab: 'hardware-chip', AccountTab: 'person-circle' };
@@ -44,7 +44,7 @@ export function MainTabBar({ state, descriptors, navigation, isSidebar }) {
               style={styles.tab}
             >
               <Icon name={icon} color={color} size={ICON_SIZE} />
-              <Text variant="caption" color={color}>
+              <Text variant="caption" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
                 {descriptors[route.key].options.title}
               </Text>
             </Touchable>

@@ -15,12 +15,13 @@ const Stack = createStackNavigator();
 
 export function TabNavigator() {
   const { t } = useTranslation();
-  const { hasTwoPanes } = useBreakpoints();
+  const { hasTwoPanes, isLandscapePhone } = useBreakpoints();
+  const isSidebar = hasTwoPanes || isLandscapePhone;
   return (
     <Tab.Navigator
-      tabBar={(props) => <MainTabBar {...props} isSidebar={hasTwoPanes} />}
+      tabBar={(props) => <MainTabBar {...props} isSidebar={isSidebar} />}
       screenLayout={({ children }) => <Fill role="main">{children}</Fill>}
-      screenOptions={{ headerShown: false, tabBarPosition: hasTwoPanes ? 'left' : 'bottom' }}
+      screenOptions={{ headerShown: false, tabBarPosition: isSidebar ? 'left' : 'bottom' }}
     >
       <Tab.Screen
         name="DevicesTab"

@@ -11,7 +11,7 @@ import { useAsyncAction } from '../hooks/useAsyncAction';
 import { usePolling } from '../hooks/usePolling';
 import { Color } from '../theme';
 
-// Below a longer list, the Add Device button would be out of sight.
+// Below a longer list, the Add Device button would be outside the viewport.
 const MAX_SHORT_LIST_LENGTH = 4;
 
 export function DevicesScreen({ navigation, selectedDeviceId }) {

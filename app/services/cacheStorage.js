@@ -10,7 +10,7 @@ export function createCacheStorage() {
 
   function writeValue(key) {
     timeoutId = null;
-    // The server has every record, so a full disk costs only the offline view.
+    // The server has every record, so a failed write affects only the offline view.
     AsyncStorage.setItem(key, JSON.stringify(latestValue)).catch(ignoreError);
   }
 

@@ -2,8 +2,8 @@ import { COMMAND_TIMEOUT_MS } from '@pushrod/domain/limits';
 import { ignoreError } from '../helpers/errors.js';
 
 const POLL_INTERVAL_MS = 500;
-// Two extra polls let the server's own `timeout` arrive before the app assumes one.
-const MAX_WAIT_MS = COMMAND_TIMEOUT_MS + 2 * POLL_INTERVAL_MS;
+// How long after the deadline the app waits for the server's result before it assumes `timeout`.
+const GRACE_PERIOD_MS = 1500;
 
 /** This client's outgoing command, as the server has it if it does, or else the newest one. */
 export function selectLatestCommand({ outgoingCommands, resources }, deviceId) {
@@ -15,6 +15,9 @@ export function selectLatestCommand({ outgoingCommands, resources }, deviceId) {
 
 export function createCommandActions({ store, client, actions, requests }) {
   const receiveCommand = (command) => actions.storeCommands(command.deviceId, [command]);
+
+  const loadCommand = (commandId) =>
+    requests.trackRequest(client.getCommand(commandId)).then(receiveCommand, ignoreError);
 
   const findEndedCommand = (deviceId, commandId) =>
     store
@@ -30,26 +33,26 @@ export function createCommandActions({ store, client, actions, requests }) {
 
   /** Resolves as soon as a push or a poll ends the command, and in time even if neither does. */
   function waitForResult(deviceId, { id, issuedAt }) {
-    const remainingMs = Date.parse(issuedAt) + MAX_WAIT_MS - client.getServerTime();
-    let poll = null;
+    const remainingMs = Date.parse(issuedAt) + COMMAND_TIMEOUT_MS - client.getServerTime();
+    let pollPromise = null;
 
     // One at a time, or slow polls would fill the browser's connections and delay a Stop.
     function pollCommand() {
-      poll ??= requests
-        .trackRequest(client.getCommand(id))
-        .then(receiveCommand, ignoreError)
-        .finally(() => (poll = null));
+      pollPromise ??= loadCommand(id).finally(() => (pollPromise = null));
     }
 
     return new Promise((resolve) => {
       const intervalId = setInterval(pollCommand, POLL_INTERVAL_MS);
-      const timeoutId = setTimeout(
-        () => settleWith({ status: 'timeout' }),
-        Math.min(remainingMs, MAX_WAIT_MS),
-      );
-      const unsubscribe = store.subscribe(() => settleWith(findEndedCommand(deviceId, id)));
+      const unsubscribe = store.subscribe(() => resolveResult(findEndedCommand(deviceId, id)));
+      let timeoutId = setTimeout(startGracePeriod, Math.min(remainingMs, COMMAND_TIMEOUT_MS));
 
-      function settleWith(result) {
+      // After a suspension the deadline passes with no poll answered, so this sends a new one.
+      function startGracePeriod() {
+        loadCommand(id);
+        timeoutId = setTimeout(() => resolveResult({ status: 'timeout' }), GRACE_PERIOD_MS);
+      }
+
+      function resolveResult(result) {
         if (!result) return;
         clearInterval(intervalId);
         clearTimeout(timeoutId);
@@ -57,7 +60,7 @@ export function createCommandActions({ store, client, actions, requests }) {
         resolve(result);
       }
 
-      settleWith(findEndedCommand(deviceId, id));
+      resolveResult(findEndedCommand(deviceId, id));
     });
   }
 

@@ -15,7 +15,7 @@ const INITIAL_STATE = {
   sessionStatus: 'restoring',
   /** `no_connection` or `unavailable` while the server does not answer. */
   connectionError: null,
-  /** Also false at a cold start, until the first response: the cache alone proves nothing. */
+  /** Also false after a cold start or a suspension, until the first response. */
   isConnected: false,
   user: null,
   /** Devices by id, in list order; null until they are loaded. */
@@ -27,6 +27,8 @@ const INITIAL_STATE = {
   /** Visible data reloads when this changes, or its own entry in `pushCounts`. */
   refreshCount: 0,
   pushCounts: {},
+  /** The push socket is replaced when this changes. */
+  reconnectCount: 0,
 };
 
 export function createAppStore({ client, cacheStorage }) {

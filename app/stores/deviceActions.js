@@ -3,16 +3,9 @@ import { ignoreError } from '../helpers/errors.js';
 export function createDeviceActions({ store, client, requests }) {
   const getDevices = () => store.getState().devices;
 
-  /**
-   * Selects the copy with the higher revision. A copy that was already held before the request
-   * (`priorDevices`) yields to a lower one too, since a restored backup rewinds revisions.
-   */
-  function selectNewerDevice(device, priorDevices) {
-    const heldDevice = getDevices()?.[device.id];
-    if (!heldDevice || device.revision > heldDevice.revision) return device;
-    const isRewound =
-      device.revision < heldDevice.revision && heldDevice === priorDevices?.[device.id];
-    return isRewound ? device : heldDevice;
+  function selectNewerDevice(device) {
+    const cachedDevice = getDevices()?.[device.id];
+    return cachedDevice?.revision >= device.revision ? cachedDevice : device;
   }
 
   function storeDeviceList(deviceList) {
@@ -21,21 +14,17 @@ export function createDeviceActions({ store, client, requests }) {
     store.setState({ devices, resources: Object.fromEntries(entries) });
   }
 
-  function storeDevice(device, priorDevices) {
-    const newerDevice = selectNewerDevice(device, priorDevices);
-    store.setState({ devices: { ...getDevices(), [device.id]: newerDevice } });
-  }
+  const storeDevice = (device) =>
+    store.setState({ devices: { ...getDevices(), [device.id]: selectNewerDevice(device) } });
 
-  function loadDevices() {
-    const priorDevices = getDevices();
-    return requests.trackRead('devices', client.listDevices(), (deviceList) =>
-      storeDeviceList(deviceList.map((device) => selectNewerDevice(device, priorDevices))),
+  const loadDevices = () =>
+    requests.trackRead('devices', client.listDevices(), (deviceList) =>
+      storeDeviceList(deviceList.map(selectNewerDevice)),
     );
-  }
 
-  /** An unknown device is either new or just removed. The list says which. */
-  function receiveDevice(device, priorDevices) {
-    if (getDevices()?.[device.id]) storeDevice(device, priorDevices);
+  /** A device that is not cached is either new or already removed, so the list is reloaded. */
+  function receiveDevice(device) {
+    if (getDevices()?.[device.id]) storeDevice(device);
     else if (getDevices()) loadDevices().catch(ignoreError);
   }
 
@@ -51,10 +40,9 @@ export function createDeviceActions({ store, client, requests }) {
     evictDevice,
 
     async loadDevice(deviceId) {
-      const priorDevices = getDevices();
-      if (!priorDevices?.[deviceId]) return loadDevices();
+      if (!getDevices()?.[deviceId]) return loadDevices();
       try {
-        receiveDevice(await requests.trackRequest(client.getDevice(deviceId)), priorDevices);
+        receiveDevice(await requests.trackRequest(client.getDevice(deviceId)));
       } catch (error) {
         if (error.code !== 'not_found') throw error;
         evictDevice(deviceId);

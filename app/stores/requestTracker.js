@@ -24,13 +24,13 @@ export function createRequestTracker({ store, actions }) {
     const state = store.getState();
     if (state.connectionError === connectionError && state.isConnected === isConnected) return;
     store.setState({ connectionError, isConnected });
-    if (isConnected && state.connectionError) refreshAfterRecovery();
+    if (isConnected && state.connectionError) handleRecovery();
   }
 
-  function refreshAfterRecovery() {
+  function handleRecovery() {
     if (Date.now() - recoveryTime < MIN_RECOVERY_INTERVAL_MS) return;
     recoveryTime = Date.now();
-    actions.refreshVisibleData();
+    actions.renewConnection();
   }
 
   async function trackRequest(request) {

@@ -14,8 +14,8 @@ export function createResourceActions({ store, client, requests }) {
   }
 
   const storeCommands = (deviceId, commands) =>
-    updateResource(deviceId, 'commands', (heldCommands = []) =>
-      mergeCommands(heldCommands, commands).slice(0, RECENT_COMMAND_COUNT),
+    updateResource(deviceId, 'commands', (cachedCommands = []) =>
+      mergeCommands(cachedCommands, commands).slice(0, RECENT_COMMAND_COUNT),
     );
 
   function fetchResource(deviceId, name) {
@@ -35,7 +35,7 @@ export function createResourceActions({ store, client, requests }) {
   async function writeResource({ deviceId, name, request, computeValue }) {
     const reloadResource = () => loadResource(deviceId, name);
     const record = await requests.trackWrite(`${deviceId}/${name}`, request, reloadResource);
-    updateResource(deviceId, name, (heldValue) => computeValue(record, heldValue));
+    updateResource(deviceId, name, (cachedValue) => computeValue(record, cachedValue));
     reloadResource().catch(ignoreError);
     return record;
   }
@@ -59,7 +59,7 @@ export function createResourceActions({ store, client, requests }) {
         request: client.saveRule(deviceId, ruleType, rule),
         computeValue: (savedRule, rules = []) =>
           rules.some(({ id }) => id === savedRule.id)
-            ? rules.map((heldRule) => (heldRule.id === savedRule.id ? savedRule : heldRule))
+            ? rules.map((cachedRule) => (cachedRule.id === savedRule.id ? savedRule : cachedRule))
             : [...rules, savedRule],
       }),
 

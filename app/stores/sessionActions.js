@@ -8,9 +8,9 @@ export function createSessionActions({ store, client, actions, requests }) {
   const clearSession = () => resetState('signedOut');
 
   function storeUser(user) {
-    const heldUser = store.getState().user;
+    const cachedUser = store.getState().user;
     // A browser can sign in to another account on the hosted page while the cache is still there.
-    if (heldUser && heldUser.id !== user.id) {
+    if (cachedUser && cachedUser.id !== user.id) {
       resetState('signedIn');
       actions.refreshVisibleData();
     }

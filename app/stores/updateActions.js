@@ -11,7 +11,7 @@ const PUSH_TYPES_BY_RESOURCE = {
 export const selectPushCount = (state, deviceId, name) =>
   state.pushCounts[`${deviceId}/${PUSH_TYPES_BY_RESOURCE[name] ?? 'readings_added'}`];
 
-export function createUpdateActions({ store, client, actions }) {
+export function createUpdateActions({ store, client, actions, requests }) {
   const refreshVisibleData = () =>
     store.setState(({ refreshCount }) => ({ refreshCount: refreshCount + 1 }));
 
@@ -23,7 +23,7 @@ export function createUpdateActions({ store, client, actions }) {
 
   const handlers = {
     ready: refreshVisibleData,
-    // A closed socket only suggests that the connection is lost. A request decides.
+    // The socket also closes when its token expires, so only a request sets `connectionError`.
     closed: () => actions.loadUser().catch(ignoreError),
     user: ({ user }) => actions.receiveUser(user),
     device: ({ device }) => actions.receiveDevice(device),
@@ -38,5 +38,17 @@ export function createUpdateActions({ store, client, actions }) {
     refreshVisibleData,
     subscribeToUpdates: () =>
       client.subscribeToUpdates((message) => handlers[message.type]?.(message)),
+
+    /** Clears `isConnected` until a request that starts after this call gets its response. */
+    invalidateConnection() {
+      requests.discardPendingReads('connection');
+      store.setState({ isConnected: false });
+    },
+
+    /** Replaces the push socket, which may be half-open, and reloads what it may have missed. */
+    renewConnection() {
+      store.setState(({ reconnectCount }) => ({ reconnectCount: reconnectCount + 1 }));
+      refreshVisibleData();
+    },
   };
 }

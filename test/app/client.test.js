@@ -15,16 +15,16 @@ const createTokens = (name) => ({
   expiresAt: Date.now() + HOUR_MS,
 });
 
-const createRefusal = (code) => ({ status: ERRORS[code].status, body: { error: { code } } });
+const createErrorResponse = (code) => ({ status: ERRORS[code].status, body: { error: { code } } });
 
-/** A signed-in client, and a server on which `answerRequest` returns `{status, body, headers}`. */
-async function startClient(context, answerRequest) {
+/** A signed-in client, and a server on which `handleRequest` returns `{status, body, headers}`. */
+async function startClient(context, handleRequest) {
   const server = http.createServer(async (request, response) => {
     const {
       status = 200,
       body = {},
       headers = { 'X-Server-Time': Date.now() },
-    } = await answerRequest(request);
+    } = await handleRequest(request);
     response.writeHead(status, { ...headers, Connection: 'close' }).end(JSON.stringify(body));
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
@@ -45,7 +45,9 @@ test('concurrent calls with a refused token share one refresh', async (context) 
   let refreshCount = 0;
   const { client, tokenStorage } = await startClient(context, ({ url, headers }) => {
     if (url !== '/auth/refresh') {
-      return headers.authorization === 'Bearer new-access' ? {} : createRefusal('unauthorized');
+      return headers.authorization === 'Bearer new-access'
+        ? {}
+        : createErrorResponse('unauthorized');
     }
     refreshCount += 1;
     return { body: createTokens('new') };
@@ -56,23 +58,32 @@ test('concurrent calls with a refused token share one refresh', async (context) 
 });
 
 for (const [code, refreshResponse] of [
-  ['unavailable', createRefusal('unavailable')],
+  ['unavailable', createErrorResponse('unavailable')],
   ['no_connection', { status: 502, body: 'Bad Gateway', headers: {} }],
   ['no_connection', { status: 401, body: 'Proxy login', headers: {} }],
   ['no_connection', { status: 200, body: 'Hotel Wi-Fi', headers: {} }],
 ]) {
   test(`a refresh answered with a foreign or transient ${refreshResponse.status} keeps the session`, async (context) => {
     const { client, tokenStorage } = await startClient(context, ({ url }) =>
-      url === '/auth/refresh' ? refreshResponse : createRefusal('unauthorized'),
+      url === '/auth/refresh' ? refreshResponse : createErrorResponse('unauthorized'),
     );
     await assert.rejects(client.getUser(), { code });
     assert.equal((await tokenStorage.loadTokens()).refreshToken, 'old-refresh');
   });
 }
 
+test('a failed keychain write after a refresh does not fail the call', async (context) => {
+  const { client, tokenStorage } = await startClient(context, ({ url, headers }) => ({
+    body: url === '/auth/refresh' ? createTokens('new') : headers.authorization,
+  }));
+  await client.startSession({ ...createTokens('old'), expiresAt: 0 });
+  tokenStorage.saveTokens = () => Promise.reject(new Error('The keychain is locked'));
+  assert.equal(await client.sendCommand('vent', { kind: 'stop' }), 'Bearer new-access');
+});
+
 test('a refresh that ends after the sign-out stores nothing', async (context) => {
   const { client, tokenStorage } = await startClient(context, async ({ url }) => {
-    if (url === '/me') return createRefusal('unauthorized');
+    if (url === '/me') return createErrorResponse('unauthorized');
     if (url === '/auth/refresh') await client.signOut();
     return { body: createTokens('new') };
   });
@@ -81,7 +92,9 @@ test('a refresh that ends after the sign-out stores nothing', async (context) =>
 });
 
 test('without the server, a phone signs out but a browser cannot', async (context) => {
-  const { client, tokenStorage } = await startClient(context, () => createRefusal('unavailable'));
+  const { client, tokenStorage } = await startClient(context, () =>
+    createErrorResponse('unavailable'),
+  );
   await client.signOut();
   assert.equal(await tokenStorage.loadTokens(), null);
 
@@ -91,7 +104,7 @@ test('without the server, a phone signs out but a browser cannot', async (contex
 
 test('a failed call is reported once, with no token, claim code or password', async (context) => {
   const { client, reports } = await startClient(context, ({ url }) =>
-    createRefusal(url === '/me' ? 'password_incorrect' : 'code_incorrect'),
+    createErrorResponse(url === '/me' ? 'password_incorrect' : 'code_incorrect'),
   );
   await assert.rejects(client.claimDevice({ code: '87654321' }));
   await assert.rejects(client.claimDevice({ code: '87654321' }));

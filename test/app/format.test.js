@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { describeNextRun } from '../../app/helpers/descriptions.js';
 import { formatDuration, formatTemperature } from '../../app/helpers/format.js';
 
-const replaceFixedSpaces = (text) => text.replaceAll('\u00a0', ' ');
+const normalizeSpaces = (text) => text.replaceAll('\u00a0', ' ');
 
 test('temperatures show at 0.1°, and never as -0', () => {
   const texts = [
@@ -12,14 +12,14 @@ test('temperatures show at 0.1°, and never as -0', () => {
     [-0.04, 'C'],
     [null, 'C'],
   ].map((pair) => formatTemperature(...pair));
-  assert.deepEqual(texts.map(replaceFixedSpaces), ['68 °F', '27.4 °C', '0 °C', '–']);
+  assert.deepEqual(texts.map(normalizeSpaces), ['68 °F', '27.4 °C', '0 °C', '–']);
 });
 
 test('durations are exact', () => {
-  assert.equal(replaceFixedSpaces(formatDuration(3690)), '1 h 1 min 30 s');
+  assert.equal(normalizeSpaces(formatDuration(3690)), '1 h 1 min 30 s');
 });
 
-test('a timer’s next run is told in the unit’s time zone', () => {
+test('a timer’s next run is formatted in the unit’s time zone', () => {
   const mondayTimer = { time: '07:00', days: 1, enabled: true };
   const sundayNoon = Date.parse('2027-01-10T12:00:00Z');
   assert.equal(describeNextRun(mondayTimer, 'Pacific/Auckland', sundayNoon), 'Next: today 07:00');

@@ -1,7 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import Slider from '@react-native-community/slider';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { formatTemperature } from '../../app/helpers/format';
 import {
   advanceTime,
@@ -9,6 +10,7 @@ import {
   createBackend,
   enterText,
   getButton,
+  openTab,
   pressButton,
   pressControl,
   renderApp,
@@ -23,6 +25,13 @@ jest.mock('../../app/helpers/format', () => {
 });
 
 const expectText = (text) => expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
+
+const getSlider = () => screen.UNSAFE_getByType(Slider);
+
+function dragSlider(value) {
+  fireEvent(getSlider(), 'slidingStart');
+  fireEvent(getSlider(), 'valueChange', value);
+}
 
 async function pickTime(hours, minutes) {
   const date = new Date(2025, 0, 15, hours, minutes);
@@ -72,7 +81,7 @@ describe('Devices', () => {
     expect(formatTemperature.mock.calls).toEqual([[25, 'C']]);
   });
 
-  test('reports a render error, and offers a way back', async () => {
+  test('reports a render error, and recovers on Try again', async () => {
     const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
     const { unit } = await renderDevice('Control');
     unit.device.receiveState({ warnings: null });
@@ -90,11 +99,11 @@ describe('Devices', () => {
 describe('Control', () => {
   test('sends the slider once, on release, and moves between reports', async () => {
     const { unit } = await renderDevice('Control');
-    fireEvent(screen.UNSAFE_getByType(Slider), 'valueChange', 50);
+    dragSlider(50);
     expect(unit.device.listCommands()).toEqual([]);
 
-    fireEvent(screen.UNSAFE_getByType(Slider), 'slidingComplete', 50);
-    expect(screen.UNSAFE_getByType(Slider).props.value).toBe(50);
+    fireEvent(getSlider(), 'slidingComplete', 50);
+    expect(getSlider().props.value).toBe(50);
     await advanceTime(0);
     await advanceTime(4400);
     ['22%', 'Extending · 6 s left', 'Acknowledged'].forEach(expectText);
@@ -111,7 +120,36 @@ describe('Control', () => {
     expect(unit.device.listCommands()).toMatchObject([{ targetPct: 10 }]);
   });
 
-  test('waits 10 s for a silent unit, with Stop enabled, and then shows a toast', async () => {
+  test('sends an arrow key’s change, which has no release', async () => {
+    const { unit } = await renderDevice('Control');
+    fireEvent(getSlider(), 'valueChange', 5);
+    await advanceTime(0);
+    expect(unit.device.listCommands()).toMatchObject([{ targetPct: 5 }]);
+  });
+
+  test('cancels a drag when the slider is disabled', async () => {
+    const { unit } = await renderDevice('Control');
+    const draggedSlider = getSlider();
+    dragSlider(50);
+    unit.setWifi(false);
+    await advanceTime(0);
+    expect(getSlider() === draggedSlider).toBe(false);
+    expect(getSlider().props.value).toBe(0);
+    expect(unit.device.listCommands()).toEqual([]);
+  });
+
+  test('caches the other tabs for offline use', async () => {
+    const { backend } = await renderDevice('Control');
+    await act(async () => backend.setReachable(false));
+    await openTab('Thermo');
+    ['Min 20 °C · Max 20 °C', /No events yet/].forEach(expectText);
+    await openTab('Timers');
+    expectText('No timers yet');
+    await openTab('Settings');
+    expect(screen.getByLabelText('Full-stroke time')).toHaveDisplayValue('20');
+  });
+
+  test('waits 10 s for an unresponsive unit, with Stop enabled, and then shows a toast', async () => {
     const { unit } = await renderDevice('Control');
     unit.setIgnoringCommands(true);
     await pressButton('Extend');
@@ -164,13 +202,11 @@ test('Thermo adds an event with a negative threshold, which then fires', async (
   unit.setTemperature(-4);
   await advanceTime(5000);
   expectText(/Ready again above -2.5 °C · last fired/);
-  fireEvent(screen.getByLabelText('Temperature graph'), 'responderGrant', {
-    nativeEvent: { locationX: 0 },
-  });
+  act(() => screen.UNSAFE_getByType(GestureDetector).props.gesture.handlers.onBegin({ x: 0 }));
   expect(screen.getByLabelText('Temperature graph')).toHaveAccessibilityValue({ text: /^20\s°C/ });
 });
 
-test('Timers adds a timer with the platform’s picker, and deletes it after a question', async () => {
+test('Timers adds a timer with the platform’s picker, and deletes it after a confirmation', async () => {
   const { unit } = await renderDevice('Timers');
   await pressButton('Add Timer');
   await pickTime(20, 30);
@@ -202,10 +238,50 @@ test('Settings marks an offline edit as pending, and removes the device', async 
 
 test('Account changes the temperature unit, and opens the bundled guide', async () => {
   await renderDevice('Control');
-  await pressControl('tab', 'Account');
+  await openTab('Account');
   await pressControl('radio', '°F');
   await pressButton('Help');
   expect(screen.getByLabelText('Pushrod guide').props.source.html).toMatch(/hysteresis/);
-  await pressControl('tab', 'Devices');
+  await openTab('Devices');
   expectText('68 °F');
+});
+
+test('a form accepts no input during a save', async () => {
+  const { backend } = await renderDevice('Settings');
+  backend.client.updateSettings = () => new Promise(() => {});
+  await enterText('Name', 'Coop');
+  await pressButton('Save');
+  await enterText('Name', 'Coop door');
+  await pressControl('switch', 'Invert direction');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Coop');
+  expect(screen.getByRole('switch', { name: 'Invert direction' })).not.toBeChecked();
+});
+
+test('a screen reader gets each command result, field error and outage once', async () => {
+  const { backend, unit } = await renderDevice('Control');
+  await pressButton('Stop');
+  unit.setIgnoringCommands(true);
+  await pressButton('Extend');
+  await advanceTime(10_000);
+  await openTab('Settings');
+  await enterText('Name', '');
+  await pressButton('Save');
+  await act(async () => unit.setWifi(false));
+  await act(async () => backend.setReachable(false));
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls.flat()).toEqual([
+    'Stop: acknowledged',
+    'No response from device',
+    expect.stringMatching(/^Enter a name/),
+    'Device offline – last seen just now',
+    'You are offline',
+  ]);
+});
+
+test('Help remounts the guide when its process has ended', async () => {
+  await renderApp(createBackend().client);
+  await openTab('Account');
+  await pressButton('Help');
+  const terminatedView = screen.getByLabelText('Pushrod guide');
+  fireEvent(terminatedView, 'contentProcessDidTerminate');
+  expect(screen.getByLabelText('Pushrod guide') === terminatedView).toBe(false);
 });

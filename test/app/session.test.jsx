@@ -2,16 +2,17 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import * as SecureStore from 'expo-secure-store';
-import { AppState } from 'react-native';
+import { BackHandler } from 'react-native';
 import { createClient } from '../../app/api/client';
 import { tokenStorage } from '../../app/services/tokenStorage';
 import {
   advanceTime,
+  changeAppState,
   crashReporter,
   createBackend,
   getButton,
+  openTab,
   pressButton,
-  pressControl,
   renderApp,
   UNIT_LABEL,
 } from './support/renderApp';
@@ -21,6 +22,7 @@ const TOKEN_LIFETIME_MS = 15 * 60_000;
 
 let backend;
 let unit;
+let latencyMs;
 
 const createTokens = (name) => ({
   accessToken: `${name}-access`,
@@ -36,7 +38,8 @@ const ROUTES = {
 };
 
 /** Answers the real client's requests from the fake backend. */
-async function answerRequest({ url }) {
+async function handleRequest({ url }) {
+  if (latencyMs > 0) await new Promise((resolve) => setTimeout(resolve, latencyMs));
   const headers = { 'x-server-time': String(Date.now()) };
   try {
     return { status: 200, headers, data: await ROUTES[url]() };
@@ -46,16 +49,17 @@ async function answerRequest({ url }) {
   }
 }
 
-class SilentWebSocket {
-  close() {}
-}
+const StubWebSocket = jest.fn(() => ({ close() {} }));
 
 const startApp = () =>
   renderApp(
-    createClient({ baseUrl: BASE_URL, tokenStorage, crashReporter, WebSocket: SilentWebSocket }),
+    createClient({ baseUrl: BASE_URL, tokenStorage, crashReporter, WebSocket: StubWebSocket }),
   );
 
 const getWebView = () => screen.UNSAFE_getByType('WebView');
+
+const loadHostedPage = (name) =>
+  fireEvent(getWebView(), 'load', { nativeEvent: { url: `${BASE_URL}/auth/${name}?client=app` } });
 
 async function postTokens(url = `${BASE_URL}/auth/sign-in?client=app`) {
   fireEvent(getWebView(), 'message', {
@@ -81,9 +85,10 @@ async function expectSignedOut() {
 }
 
 beforeEach(async () => {
+  latencyMs = 0;
   backend = createBackend();
   unit = backend.addUnit({ ...UNIT_LABEL, claim: { name: 'Greenhouse vent' } });
-  axios.defaults.adapter = answerRequest;
+  axios.defaults.adapter = handleRequest;
   await tokenStorage.clearTokens();
 });
 
@@ -103,6 +108,29 @@ test('shows "No connection" with Retry when the hosted page does not load', asyn
   fireEvent(getWebView(), 'error', { nativeEvent: {} });
   expect(screen.getByText('No connection')).toBeOnTheScreen();
   await pressButton('Retry');
+  await expectSignedOut();
+});
+
+test('shows Retry for a 4xx, unless the hosted form has loaded', async () => {
+  await startApp();
+  fireEvent(getWebView(), 'httpError', { nativeEvent: { statusCode: 404 } });
+  await pressButton('Retry');
+  loadHostedPage('sign-in');
+  fireEvent(getWebView(), 'httpError', { nativeEvent: { statusCode: 401 } });
+  await expectSignedOut();
+});
+
+test('returns from sign-up to sign-in on Android’s Back button', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await startApp();
+  loadHostedPage('sign-in');
+  expect(addListener).not.toHaveBeenCalled();
+
+  loadHostedPage('sign-up');
+  const signUpView = getWebView();
+  const [, handleBack] = addListener.mock.lastCall;
+  act(() => expect(handleBack()).toBe(true));
+  expect(getWebView() === signUpView).toBe(false);
   await expectSignedOut();
 });
 
@@ -137,19 +165,36 @@ test('returns to Sign-in and clears the cache when the refresh is refused', asyn
 test('clears the keychain and the cache on Sign out', async () => {
   await startApp();
   await postTokens();
-  await pressControl('tab', 'Account');
+  await openTab('Account');
   await pressButton('Sign out');
   await expectSignedOut();
 });
 
-test('refreshes on return from the background', async () => {
-  AppState.addEventListener.mockClear();
+test('shows an unknown status after the background, until the refresh answers', async () => {
   await startApp();
   await postTokens();
+  await changeAppState('inactive');
+  expect(getButton(/Greenhouse vent/)).toHaveTextContent(/Online/);
+
+  await changeAppState('background');
   unit.setWifi(false);
-  await act(async () =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')),
-  );
-  await advanceTime(0);
+  latencyMs = 500;
+  await changeAppState('active');
+  expect(getButton(/Greenhouse vent/)).toHaveTextContent(/Status unknown/);
+  await advanceTime(latencyMs);
   expect(getButton(/Greenhouse vent/)).toHaveTextContent(/Offline/);
+});
+
+test('replaces the push socket after the background and after an outage', async () => {
+  await startApp();
+  await postTokens();
+  await changeAppState('background');
+  await changeAppState('active');
+  expect(StubWebSocket).toHaveBeenCalledTimes(2);
+
+  for (const isReachable of [false, true]) {
+    backend.setReachable(isReachable);
+    await advanceTime(5000);
+  }
+  expect(StubWebSocket).toHaveBeenCalledTimes(3);
 });

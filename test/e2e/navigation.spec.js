@@ -65,6 +65,36 @@ test('a wide screen keeps the list beside the open device', async ({
   await expect(getButton(page, 'Stop')).toBeVisible();
 });
 
+test('rotating a tablet keeps typed text', async ({ page, device }) => {
+  await page.goto(`${device.url}/thermo/new`);
+  await getField(page, 'Threshold').fill('31');
+  for (const [width, height] of [
+    [1024, 768],
+    [768, 1024],
+  ]) {
+    await page.setViewportSize({ width, height });
+    await expect(getButton(page, /Greenhouse vent/)).toBeVisible({ visible: width > height });
+    await expect(getField(page, 'Threshold')).toHaveValue('31');
+  }
+});
+
+test('a phone in landscape has one pane, with Stop in the viewport', async ({ page, device }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await page.goto(device.url);
+  await expect(getButton(page, 'Stop')).toBeInViewport({ ratio: 1 });
+  await expect(getButton(page, /Greenhouse vent/)).toBeHidden();
+});
+
+test('every weekday is a full touch target at 320 pixels', async ({ page, device }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto(`${device.url}/timers/new`);
+  await expect(page.getByRole('checkbox')).toHaveCount(7);
+  for (const weekday of await page.getByRole('checkbox').all()) {
+    await expect(weekday).toBeInViewport({ ratio: 1 });
+    expect((await weekday.boundingBox()).width).toBeGreaterThanOrEqual(44);
+  }
+});
+
 test('a device that was removed elsewhere leads back to the list', async ({
   page,
   account,

@@ -24,18 +24,25 @@ export function ActuatorDrawing({ device, targetPct }) {
   const label = t('control.drawing', { position: formatPercent(device.positionPct) });
 
   return (
-    <View accessible role="img" aria-label={label} style={styles.drawing}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
-        {isLive && targetPct !== null && (
-          <Rod positionPct={targetPct} fill={Color.card} stroke={rodColor} strokeDasharray="3 3" />
-        )}
-        <Rod positionPct={positionPct} fill={rodColor} />
-        <Circle cx={getEyeX(positionPct)} cy={AXIS_Y} r={5.5} fill={Color.card} />
-        <Housing isRunning={isLive && device.motorState !== 'stopped'} />
-        {SCALE_MARKS.map((mark) => (
-          <ScaleMark key={mark} positionPct={mark} />
-        ))}
-      </Svg>
+    <View accessible role="img" aria-label={label} style={styles.container}>
+      <View style={styles.drawing}>
+        <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+          {isLive && targetPct !== null && (
+            <Rod
+              positionPct={targetPct}
+              fill={Color.card}
+              stroke={rodColor}
+              strokeDasharray="3 3"
+            />
+          )}
+          <Rod positionPct={positionPct} fill={rodColor} stroke={rodColor} />
+          <Circle cx={getEyeX(positionPct)} cy={AXIS_Y} r={5.5} fill={Color.card} />
+          <Housing isRunning={isLive && device.motorState !== 'stopped'} />
+          {SCALE_MARKS.map((mark) => (
+            <ScaleMark key={mark} positionPct={mark} />
+          ))}
+        </Svg>
+      </View>
     </View>
   );
 }
@@ -73,10 +80,7 @@ function ScaleMark({ positionPct }) {
 }
 
 const styles = StyleSheet.create({
-  drawing: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: Size.dialog,
-    aspectRatio: WIDTH / HEIGHT,
-  },
+  // Yoga applies `aspectRatio` before `maxWidth`, so one view with both would be too high.
+  container: { alignSelf: 'center', width: '100%', maxWidth: Size.dialog },
+  drawing: { aspectRatio: WIDTH / HEIGHT },
 });

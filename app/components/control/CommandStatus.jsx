@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getCommandOutcome } from '../../helpers/commands';
 import { describeCommand } from '../../helpers/descriptions';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { layoutStyles, Row } from '../Layout';
 import { Text } from '../Text';
 
@@ -23,10 +25,15 @@ export function CommandStatus({ command }) {
 
 export function LatestCommand({ command }) {
   const { t } = useTranslation();
+  const [initialCommand] = useState(command);
+  const parameters = { command: describeCommand(command) };
+  // A toast announces every other outcome.
+  const isNewlyAcked = command !== initialCommand && command.status === 'acked';
+  useAnnouncement(isNewlyAcked && t('command.acknowledged', parameters));
   return (
-    <Row accessible role="status" aria-live="polite">
+    <Row accessible role="status">
       <Text variant="caption" style={layoutStyles.fill}>
-        {t('command.latest', { command: describeCommand(command) })}
+        {t('command.latest', parameters)}
       </Text>
       <CommandStatus command={command} />
     </Row>

@@ -27,15 +27,22 @@ export function MotorControls({ device }) {
   const outgoingCommand = useAppStore((state) => state.outgoingCommands[device.id]);
   const latestCommand = useAppStore((state) => selectLatestCommand(state, device.id));
   const [dragPct, setDragPct] = useState(null);
+  const [cancelledDragCount, setCancelledDragCount] = useState(0);
 
   const pendingKind = latestCommand?.status === 'sent' ? outgoingCommand?.kind : undefined;
   const isWaiting = (kind) => Boolean(pendingKind) && kind !== pendingKind && kind !== 'stop';
   const targetPct = dragPct ?? outgoingCommand?.targetPct ?? device.targetPct;
   const sliderPct = Math.round(targetPct ?? device.positionPct);
+  const isSliderDisabled = !isLive || Boolean(pendingKind);
+
+  // Disabled during a drag, Android's slider reports no release and ignores `value` until remounted.
+  if (isSliderDisabled && dragPct !== null) {
+    setDragPct(null);
+    setCancelledDragCount(cancelledDragCount + 1);
+  }
 
   function commitPosition(positionPct) {
-    // The connection may have dropped during the drag.
-    if (isLive) sendCommand('position', positionPct);
+    sendCommand('position', positionPct);
     setDragPct(null);
   }
 
@@ -45,9 +52,10 @@ export function MotorControls({ device }) {
       <Row>
         <Text variant="caption">{t('control.moveTo')}</Text>
         <PositionSlider
+          key={cancelledDragCount}
           label={t('control.moveTo')}
           value={sliderPct}
-          disabled={!isLive || Boolean(pendingKind)}
+          disabled={isSliderDisabled}
           onChange={setDragPct}
           onCommit={commitPosition}
         />

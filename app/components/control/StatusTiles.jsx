@@ -9,7 +9,7 @@ import {
 import { useIsLive, useTempUnit } from '../../hooks/useAppStore';
 import { useBreakpoints } from '../../hooks/useBreakpoints';
 import { useLivePosition } from '../../hooks/useLivePosition';
-import { Gap } from '../../theme';
+import { Gap, MAX_FONT_SCALE } from '../../theme';
 import { Icon } from '../Icon';
 import { Card, Column, layoutStyles, Row } from '../Layout';
 import { Text } from '../Text';
@@ -63,13 +63,22 @@ function Tile({ icon, label, value, detail }) {
       <Column gap={2}>
         <Row gap={Gap.tiny}>
           <Icon name={icon} color="accent" size={ICON_SIZE} />
-          <Text variant="caption" style={layoutStyles.shrink}>
+          <Text
+            variant="caption"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={layoutStyles.shrink}
+          >
             {label}
           </Text>
         </Row>
-        <Text variant={useBreakpoints().isCompact ? 'heading' : 'title'}>{value}</Text>
+        <Text
+          variant={useBreakpoints().isCompact ? 'heading' : 'title'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {value}
+        </Text>
         {/* On one line, or the Stop button below would shift when a move starts. */}
-        <Text variant="caption" numberOfLines={1}>
+        <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE} numberOfLines={1}>
           {detail}
         </Text>
       </Column>

@@ -1,8 +1,9 @@
 import { parseDecimal } from '@pushrod/domain/input';
 import { ACTIONS } from '@pushrod/domain/limits';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useField } from '../../hooks/useField';
 import { Row } from '../Layout';
 import { PositionSlider } from '../PositionSlider';
 import { ChoiceField } from './ChoiceField';
@@ -12,11 +13,10 @@ import { FormInput } from './TextField';
 /** The `action` and `targetPct` of an event or a timer. */
 export function ActionFields() {
   const { t } = useTranslation();
-  const { setValue } = useFormContext();
-  const [action, targetText] = useWatch({ name: ['action', 'targetPct'] });
+  const action = useWatch({ name: 'action' });
+  const { value: targetText, onChange } = useField('targetPct');
   const label = t('rules.target');
-  const setTarget = (targetPct) =>
-    setValue('targetPct', String(targetPct), { shouldDirty: true, shouldValidate: true });
+  const setTarget = (targetPct) => onChange(String(targetPct));
 
   return (
     <>

@@ -1,12 +1,12 @@
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useField } from '../../hooks/useField';
 import { SegmentedControl } from '../SegmentedControl';
 import { Field } from './Field';
 
 /** `labelsKey` is the translation key under which each option has its label. */
 export function ChoiceField({ name, label, hint, options, labelsKey }) {
   const { t } = useTranslation();
-  const { value, onChange } = useController({ name }).field;
+  const { value, onChange } = useField(name);
   return (
     <Field name={name} label={label} hint={hint}>
       <SegmentedControl

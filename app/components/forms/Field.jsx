@@ -1,6 +1,7 @@
 import { useFormContext, useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { describeFieldError } from '../../helpers/fields';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Color, Gap, Radius, Size } from '../../theme';
 import { Column } from '../Layout';
 import { Text } from '../Text';
@@ -9,6 +10,8 @@ import { Text } from '../Text';
 export function Field({ name, label, hint, style, children }) {
   const { getValues } = useFormContext();
   const error = useFormState({ name }).errors[name];
+  const errorText = error && describeFieldError(name, error, getValues('tempUnit'));
+  useAnnouncement(errorText);
   return (
     <Column gap={Gap.tiny} style={style}>
       <Text variant="caption" color="text">
@@ -16,8 +19,8 @@ export function Field({ name, label, hint, style, children }) {
       </Text>
       {children}
       {error && (
-        <Text role="alert" aria-live="polite" variant="caption" color="error">
-          {describeFieldError(name, error, getValues('tempUnit'))}
+        <Text role="alert" variant="caption" color="error">
+          {errorText}
         </Text>
       )}
       {!error && Boolean(hint) && <Text variant="caption">{hint}</Text>}

@@ -3,6 +3,7 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useIsOffline } from '../../hooks/useAppStore';
+import { useBreakpoints } from '../../hooks/useBreakpoints';
 import { Gap } from '../../theme';
 import { Button } from '../Button';
 import { Column, Screen, ScrollContent } from '../Layout';
@@ -24,27 +25,34 @@ export function FormScreen({ title, onClose, children }) {
 export function Form({ form, status, children, ...buttonProps }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
+  const { isLandscapePhone } = useBreakpoints();
+  const footer = (
+    <Column gap={Gap.small} style={!isLandscapePhone && styles.fixedFooter}>
+      {status}
+      <Button
+        label={t('form.save')}
+        {...buttonProps}
+        isBusy={form.isSubmitting}
+        disabled={isOffline}
+        onPress={form.submitForm}
+      />
+    </Column>
+  );
+
   return (
     <FormProvider {...form}>
       <SubmitContext value={isOffline || form.isSubmitting ? undefined : form.submitForm}>
         <ScrollContent>
           <Column gap={Gap.large}>{children}</Column>
+          {/* In landscape, a fixed footer and the keyboard would cover every field. */}
+          {isLandscapePhone && footer}
         </ScrollContent>
       </SubmitContext>
-      <Column gap={Gap.small} style={styles.footer}>
-        {status}
-        <Button
-          label={t('form.save')}
-          {...buttonProps}
-          isBusy={form.isSubmitting}
-          disabled={isOffline}
-          onPress={form.submitForm}
-        />
-      </Column>
+      {!isLandscapePhone && footer}
     </FormProvider>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: { marginHorizontal: Gap.large, marginVertical: Gap.medium },
+  fixedFooter: { marginHorizontal: Gap.large, marginVertical: Gap.medium },
 });

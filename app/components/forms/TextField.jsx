@@ -1,8 +1,8 @@
 import { LIMITS } from '@pushrod/domain/limits';
 import { useContext } from 'react';
-import { useController } from 'react-hook-form';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
-import { Color, FontFamily, FontSize, Gap } from '../../theme';
+import { useField } from '../../hooks/useField';
+import { Color, FontFamily, FontSize, Gap, MAX_FONT_SCALE } from '../../theme';
 import { Text } from '../Text';
 import { Field, fieldStyles } from './Field';
 import { SubmitContext } from './FormScreen';
@@ -13,6 +13,9 @@ const SIGNED_KEYBOARD = Platform.select({
   android: 'numeric',
   default: 'default',
 });
+
+// iOS makes the highlight translucent by itself, and draws the cursor in the same color.
+const SELECTION_COLOR = Platform.OS === 'android' ? Color.selection : Color.accent;
 
 function getKeyboardType({ min }) {
   if (min < 0) return SIGNED_KEYBOARD;
@@ -33,8 +36,7 @@ export function NumberField(props) {
 
 export function FormInput({ name, label, suffix, formatText = (text) => text, ...props }) {
   const submitForm = useContext(SubmitContext);
-  const { field, fieldState } = useController({ name });
-  const { ref, value, onChange, onBlur } = field;
+  const { ref, value, isInvalid, onChange, onBlur } = useField(name);
   return (
     <View style={styles.container}>
       <TextInput
@@ -44,21 +46,24 @@ export function FormInput({ name, label, suffix, formatText = (text) => text, ..
         onBlur={onBlur}
         onSubmitEditing={submitForm}
         aria-label={label}
-        aria-invalid={fieldState.invalid}
+        aria-invalid={isInvalid}
         autoCorrect={false}
         keyboardAppearance="dark"
         placeholderTextColor={Color.secondaryText}
-        selectionColor={Color.accent}
+        selectionColor={SELECTION_COLOR}
+        selectionHandleColor={Color.accent}
+        cursorColor={Color.accent}
+        maxFontSizeMultiplier={suffix && MAX_FONT_SCALE}
         {...props}
         style={[
           fieldStyles.box,
           styles.input,
           suffix && styles.suffixedInput,
-          fieldState.invalid && styles.invalidInput,
+          isInvalid && styles.invalidInput,
         ]}
       />
       {suffix && (
-        <Text color="secondaryText" style={styles.suffix}>
+        <Text color="secondaryText" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.suffix}>
           {suffix}
         </Text>
       )}

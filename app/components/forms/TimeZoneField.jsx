@@ -1,5 +1,5 @@
 import { TIME_ZONES } from '@pushrod/domain/timers';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useField } from '../../hooks/useField';
 import { Gap } from '../../theme';
 import { Button } from '../Button';
 import { Column } from '../Layout';
@@ -22,16 +22,16 @@ function findSuggestions(text) {
 }
 
 export function TimeZoneField({ name, ...props }) {
-  const { setValue } = useFormContext();
+  const { value, onChange } = useField(name);
   return (
     <Column gap={Gap.tiny}>
       <TextField name={name} autoCapitalize="none" selectTextOnFocus {...props} />
-      {findSuggestions(useWatch({ name })).map((timeZone) => (
+      {findSuggestions(value).map((timeZone) => (
         <Button
           key={timeZone}
           label={timeZone}
           variant="secondary"
-          onPress={() => setValue(name, timeZone, { shouldDirty: true, shouldValidate: true })}
+          onPress={() => onChange(timeZone)}
         />
       ))}
     </Column>

@@ -1,10 +1,10 @@
-import { useController } from 'react-hook-form';
+import { useField } from '../../hooks/useField';
 import { Fill, Row } from '../Layout';
 import { Text } from '../Text';
 import { Toggle } from '../Toggle';
 
 export function ToggleField({ name, label, hint }) {
-  const { value, onChange } = useController({ name }).field;
+  const { value, onChange } = useField(name);
   return (
     <Row>
       <Fill>

@@ -2,6 +2,7 @@ import { thermoEventSchema } from '@pushrod/domain/schemas';
 import { findRuleWarnings } from '@pushrod/domain/thermostat';
 import { useTranslation } from 'react-i18next';
 import { describeEvent, getEventParameters } from '../../helpers/descriptions';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFiringPreview } from '../../hooks/useFiringPreview';
 import { useResource } from '../../hooks/useResource';
 import { Icon } from '../Icon';
@@ -43,11 +44,14 @@ export function EventPreview({ deviceId, event, events, tempUnit }) {
 function FiringPreview({ deviceId, event }) {
   const { t } = useTranslation();
   const { status, firingCount } = useFiringPreview(deviceId, event);
+  const context = PREVIEW_CONTEXTS[firingCount];
+  const text = t(`events.preview.${status}`, { firingCount, context });
+  useAnnouncement(status !== 'loading' && text);
   return (
-    <Row aria-live="polite">
+    <Row role="status">
       <Icon name="analytics-outline" color="cold" />
       <Text color="secondaryText" style={layoutStyles.fill}>
-        {t(`events.preview.${status}`, { firingCount, context: PREVIEW_CONTEXTS[firingCount] })}
+        {text}
       </Text>
     </Row>
   );

@@ -6,6 +6,7 @@ import { computeGraphLayout, findNearestPoint } from '../../helpers/graphLayout'
 import { useTempUnit } from '../../hooks/useAppStore';
 import { useServerTime } from '../../hooks/useServerTime';
 import { Text } from '../Text';
+import { CursorArea } from './CursorArea';
 import { GraphPlot } from './GraphPlot';
 
 const PLOT_HEIGHT = 200;
@@ -33,9 +34,6 @@ export function TemperatureGraph({ readings, events, range }) {
     formatCalendarTime(point.at, now),
   );
 
-  const followTouch = ({ nativeEvent }) => setCursorX(nativeEvent.locationX);
-  const hideCursor = () => setCursorX(null);
-
   function stepCursor(name) {
     if (name in INDEX_STEPS) setCursorX((points[pointIndex + INDEX_STEPS[name]] ?? point).x);
   }
@@ -45,7 +43,7 @@ export function TemperatureGraph({ readings, events, range }) {
       <Text aria-hidden isBold variant="caption" color="accent" style={styles.readout}>
         {hasCursor ? readout : ' '}
       </Text>
-      <View
+      <CursorArea
         accessible
         accessibilityRole="adjustable"
         tabIndex={0}
@@ -57,14 +55,8 @@ export function TemperatureGraph({ readings, events, range }) {
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={({ nativeEvent }) => stepCursor(nativeEvent.actionName)}
         onKeyDown={({ key }) => stepCursor(key)}
-        onBlur={hideCursor}
-        onStartShouldSetResponder={() => true}
-        onResponderGrant={followTouch}
-        onResponderMove={followTouch}
-        onResponderRelease={hideCursor}
-        onResponderTerminate={hideCursor}
-        onPointerMove={({ nativeEvent }) => setCursorX(nativeEvent.offsetX)}
-        onPointerLeave={hideCursor}
+        onBlur={() => setCursorX(null)}
+        onCursorChange={setCursorX}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         style={styles.plot}
       >
@@ -77,13 +69,12 @@ export function TemperatureGraph({ readings, events, range }) {
             height={PLOT_HEIGHT}
           />
         )}
-      </View>
+      </CursorArea>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   readout: { textAlign: 'center' },
-  // With `box-only`, touch coordinates are relative to this view and not to a shape inside it.
-  plot: { height: PLOT_HEIGHT, pointerEvents: 'box-only', userSelect: 'none' },
+  plot: { height: PLOT_HEIGHT },
 });

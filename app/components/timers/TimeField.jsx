@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import moment from 'moment';
-import { useController } from 'react-hook-form';
 import { Platform } from 'react-native';
+import { useField } from '../../hooks/useField';
 import { Field, fieldStyles } from '../forms/Field';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -10,7 +10,7 @@ import { Touchable } from '../Touchable';
 const REFERENCE_DATE = '2025-01-15';
 
 export function TimeField({ name, label, hint }) {
-  const { value: time, onChange } = useController({ name }).field;
+  const { value: time, onChange } = useField(name);
   const pickerProps = {
     mode: 'time',
     value: moment(`${REFERENCE_DATE}T${time}`).toDate(),

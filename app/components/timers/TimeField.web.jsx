@@ -1,5 +1,5 @@
-import { useController } from 'react-hook-form';
 import { View } from 'react-native';
+import { useField } from '../../hooks/useField';
 import { Color, FontFamily, FontSize } from '../../theme';
 import { Field, fieldStyles } from '../forms/Field';
 
@@ -14,11 +14,17 @@ const INPUT_STYLE = {
 };
 
 export function TimeField({ name, label, hint }) {
-  const { field } = useController({ name });
+  const { isInvalid, ...field } = useField(name);
   return (
     <Field name={name} label={label} hint={hint}>
       <View style={fieldStyles.box}>
-        <input {...field} type="time" aria-label={label} style={INPUT_STYLE} />
+        <input
+          {...field}
+          type="time"
+          aria-label={label}
+          aria-invalid={isInvalid}
+          style={INPUT_STYLE}
+        />
       </View>
     </Field>
   );

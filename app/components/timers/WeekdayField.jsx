@@ -1,16 +1,18 @@
 import { hasWeekday } from '@pushrod/domain/timers';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useBreakpoints } from '../../hooks/useBreakpoints';
+import { useField } from '../../hooks/useField';
 import { Field } from '../forms/Field';
 import { Segment, SegmentGroup } from '../SegmentedControl';
 
 export function WeekdayField({ name, label }) {
   const { t } = useTranslation();
-  const { value: days, onChange } = useController({ name }).field;
+  const { value: days, onChange } = useField(name);
+  const { isNarrow } = useBreakpoints();
   return (
     <Field name={name} label={label}>
-      <SegmentGroup role="group" aria-label={label}>
+      <SegmentGroup role="group" aria-label={label} style={isNarrow && styles.wrappedGroup}>
         {t('timers.weekdays', { returnObjects: true }).map((weekday, dayIndex) => (
           <Segment
             key={weekday}
@@ -19,7 +21,7 @@ export function WeekdayField({ name, label }) {
             text={weekday[0]}
             isChecked={hasWeekday(days, dayIndex)}
             onPress={() => onChange(days ^ (1 << dayIndex))}
-            style={styles.weekday}
+            style={isNarrow && styles.wrappedWeekday}
           />
         ))}
       </SegmentGroup>
@@ -28,6 +30,7 @@ export function WeekdayField({ name, label }) {
 }
 
 const styles = StyleSheet.create({
-  // Seven full-width touch targets do not fit a 320-point screen.
-  weekday: { minWidth: 0 },
+  // Seven touch targets do not fit a narrow screen, so the weekend gets a second row.
+  wrappedGroup: { flexWrap: 'wrap' },
+  wrappedWeekday: { flexBasis: '18%' },
 });

@@ -62,6 +62,7 @@ export const devices = {
   },
   command: {
     latest: 'Latest: {{command}}',
+    acknowledged: '{{command}}: acknowledged',
     outcomes: {
       sent: 'Sent',
       acked: 'Acknowledged',

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState, Platform } from 'react-native';
 import { App } from '../../../app/App';
 import { createFakeBackend } from '../../../dev/fake-client';
 
@@ -10,7 +11,7 @@ export const crashReporter = { recordError: jest.fn() };
 
 beforeEach(async () => {
   jest.clearAllTimers();
-  crashReporter.recordError.mockClear();
+  jest.clearAllMocks();
   await AsyncStorage.clear();
 });
 
@@ -26,6 +27,15 @@ export async function pressControl(role, name) {
 }
 
 export const pressButton = (name) => pressControl('button', name);
+
+export const openTab = (name) => pressControl(Platform.OS === 'ios' ? 'button' : 'tab', name);
+
+export async function changeAppState(appState) {
+  await act(async () =>
+    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(appState)),
+  );
+  await advanceTime(0);
+}
 
 export async function enterText(label, text) {
   fireEvent.changeText(screen.getAllByLabelText(label).at(-1), text);
@@ -46,6 +56,6 @@ export async function renderDevice(tabName) {
   const unit = backend.addUnit({ ...UNIT_LABEL, claim: { name: 'Greenhouse vent' } });
   await renderApp(backend.client);
   await pressButton(/Greenhouse vent/);
-  await pressControl('tab', tabName);
+  await openTab(tabName);
   return { backend, unit };
 }
