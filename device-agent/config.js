@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { normalizeIdentifier } from '@pushrod/domain/input';
+import { isSerial } from '@pushrod/domain/schemas';
 import { z } from 'zod';
 import { parseJson } from './parseJson.js';
 
@@ -12,7 +13,7 @@ const configSchema = z
     serial: z
       .string()
       .overwrite(normalizeIdentifier)
-      .regex(/^[\dA-F]{12}$/, 'Expected 12 hexadecimal characters'),
+      .refine(isSerial, 'Expected 12 hexadecimal characters'),
     secret: text,
     stateDirectory: text,
     sensorPath: text,

@@ -4,18 +4,20 @@ export function createCommandHandler({ time, motor, scheduler }) {
 
   function executeStop({ deadline }) {
     const move = motor.getMove();
+    if (move?.isAutomatic && time.getTime(move.startUptime) > deadline) return 'expired';
+    scheduler.skipMissedOccurrences();
     if (!move) return null;
-    if (move.isAutomatic && time.getTime(move.startUptime) > deadline) return 'expired';
-    scheduler.overrideTimers();
+    scheduler.cancelReturns();
     motor.endMove();
     return null;
   }
 
   function executeMove({ kind, targetPct, sequence, deadline }) {
-    if (time.mayHavePassed(deadline)) return 'expired';
+    if (time.mayHavePassed(deadline - motor.getReversalDelayMs())) return 'expired';
     if (sequence < highestSequence) return 'superseded';
+    scheduler.skipMissedOccurrences();
     if (kind === 'position' && motor.isRestingAt(targetPct)) return null;
-    scheduler.overrideTimers();
+    scheduler.cancelReturns();
     motor.startMove({ kind, targetPct, isAutomatic: false });
     return null;
   }

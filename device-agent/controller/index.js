@@ -8,7 +8,6 @@ import { createThermostat } from './thermostat.js';
 import { createTimeSource } from './time.js';
 
 const DEFAULT_SAMPLE_INTERVAL_MS = 2000;
-const CONFIG_WAIT_MS = 5000;
 
 /**
  * Starts a unit's control logic. Configurations, commands, states and records have the shapes of
@@ -96,7 +95,8 @@ export function createController({
   }
 
   function fireEvent(event) {
-    scheduler.overrideTimers();
+    scheduler.skipMissedOccurrences();
+    scheduler.cancelReturns();
     runRule('thermostat', event);
   }
 
@@ -114,7 +114,7 @@ export function createController({
     thermostat.restartLog();
     state.deviceId = deviceId;
     state.motor.resumableMove = null;
-    state.scheduler.pendingReturns = [];
+    scheduler.cancelReturns();
   }
 
   function applyConfig({ deviceId, version, settings, events, timers }) {
@@ -124,21 +124,17 @@ export function createController({
     state.settings = settings ?? previousSettings;
     state.timers = timers;
     thermostat.setEvents(events);
-    // An occurrence that lies in the past only in the new time zone was not missed.
-    if (state.settings.timeZone !== previousSettings.timeZone) scheduler.skipMissedOccurrences();
+    scheduler.handleSettingsChange(previousSettings);
     motor.handleSettingsChange(previousSettings);
     scheduler.checkTimers();
   }
 
   function synchronizeTime({ serverTime, roundTripMs = 0 }) {
     const wasSynchronized = time.isSynchronized();
-    const wasKnown = time.isKnown();
     const correctionMs = time.synchronize(serverTime, roundTripMs);
     if (correctionMs === null) return false;
     if (!wasSynchronized) recorder.backdateRecords(correctionMs);
-    // A missed timer may have been deleted during the outage: the configuration follows shortly.
-    if (wasKnown) scheduler.checkTimers();
-    else scheduler.scheduleCheck(CONFIG_WAIT_MS);
+    scheduler.handleTimeChange();
     return true;
   }
 

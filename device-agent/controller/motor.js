@@ -26,6 +26,13 @@ export function createMotor({ state, time, outputs, schedule, saveState }) {
   const getOutputName = (motorState) =>
     (motorState === 'extending') === state.settings.invert ? 'retract' : 'extend';
 
+  /** How long a run in the other direction would have to wait. */
+  function getReversalDelayMs() {
+    if (motor.lastOutputName === null) return 0;
+    const restedMs = motor.isRunning ? 0 : time.getUptime() - outputChangeUptime;
+    return Math.max(0, REVERSAL_REST_MS - restedMs);
+  }
+
   /** Adds the run to the position. The output stays on, for a next run in the same direction. */
   function settleRun(elapsedMs = run && getElapsedMs()) {
     cancelTimeout();
@@ -86,7 +93,7 @@ export function createMotor({ state, time, outputs, schedule, saveState }) {
     const outputName = getOutputName(plan.motorState);
     if (motor.lastOutputName !== null && motor.lastOutputName !== outputName) {
       turnOffOutput();
-      const restMs = outputChangeUptime + REVERSAL_REST_MS - time.getUptime();
+      const restMs = getReversalDelayMs();
       if (restMs > 0) {
         cancelTimeout = schedule(startRun, restMs);
         return;
@@ -122,6 +129,7 @@ export function createMotor({ state, time, outputs, schedule, saveState }) {
     endMove,
     suspendMove,
     resumeMove,
+    getReversalDelayMs,
     getMove: () => move,
     isRestingAt: (positionPct) =>
       !move && !motor.isPositionUncertain && motor.positionPct === positionPct,

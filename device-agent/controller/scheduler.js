@@ -1,6 +1,7 @@
 import { getPreviousOccurrence } from '@pushrod/domain/timers';
 
 const MINUTE_MS = 60_000;
+const CONFIG_WAIT_MS = 5000;
 const CATCH_UP_WINDOW_MS = 24 * 60 * MINUTE_MS;
 const OCCURRENCE_RETENTION_MS = 2 * CATCH_UP_WINDOW_MS;
 
@@ -9,15 +10,23 @@ export function createScheduler({ state, time, motor, schedule, runRule }) {
   const { scheduler } = state;
   let cancelCheck = () => {};
   let catchUpStartUptime = null;
+  let hasCheckedTimers = false;
 
   function skipMissedOccurrences() {
     catchUpStartUptime = time.getUptime();
     scheduler.catchUpStartTime = time.getTime();
   }
 
-  function overrideTimers() {
-    skipMissedOccurrences();
+  function cancelReturns() {
     scheduler.pendingReturns = [];
+  }
+
+  function handleSettingsChange({ invert, timeZone }) {
+    // An occurrence that lies in the past only in the new time zone was not missed.
+    if (timeZone !== state.settings.timeZone) skipMissedOccurrences();
+    if (invert === state.settings.invert) return;
+    for (const pendingReturn of scheduler.pendingReturns)
+      pendingReturn.targetPct = 100 - pendingReturn.targetPct;
   }
 
   // `pendingReturns` is a stack: each period lies within the one before it.
@@ -45,34 +54,36 @@ export function createScheduler({ state, time, motor, schedule, runRule }) {
     scheduleReturn(pendingReturn);
   }
 
-  function fireTimer(timer) {
+  function fireOccurrence({ timer, entry }) {
+    entry.hasFired = true;
     skipMissedOccurrences();
     if (timer.mode === 'timed') addReturn(timer);
-    else scheduler.pendingReturns = [];
+    else cancelReturns();
     runRule('timer', timer);
   }
 
   /** Each timer's last occurrence unless it was returned before, oldest first. */
   function takeDueOccurrences(now) {
-    const handledOccurrences = scheduler.handledOccurrences.filter(
-      ({ at }) => Math.abs(now - at) < OCCURRENCE_RETENTION_MS,
+    // After a backward clock correction, an occurrence that was skipped lies ahead again.
+    const handledEntries = scheduler.handledOccurrences.filter(
+      ({ at, hasFired }) => (hasFired || at <= now) && Math.abs(now - at) < OCCURRENCE_RETENTION_MS,
     );
     const isDue = ({ timer, at }) =>
       now - at < CATCH_UP_WINDOW_MS &&
       at + MINUTE_MS > timer.savedAt &&
-      !handledOccurrences.some((handled) => handled.timerId === timer.id && handled.at === at);
+      !handledEntries.some((entry) => entry.timerId === timer.id && entry.at === at);
     const occurrences = state.timers
       .map((timer) => ({ timer, at: getPreviousOccurrence(timer, state.settings.timeZone, now) }))
       .filter(isDue)
-      .sort((a, b) => a.at - b.at);
-    scheduler.handledOccurrences = handledOccurrences.concat(
-      occurrences.map(({ timer, at }) => ({ timerId: timer.id, at })),
-    );
+      .sort((a, b) => a.at - b.at || a.timer.time.localeCompare(b.timer.time))
+      .map(({ timer, at }) => ({ timer, at, entry: { timerId: timer.id, at, hasFired: false } }));
+    scheduler.handledOccurrences = [...handledEntries, ...occurrences.map(({ entry }) => entry)];
     return occurrences;
   }
 
   function checkTimers() {
     if (!time.isKnown()) return;
+    hasCheckedTimers = true;
     const now = time.getTime();
     // The stored value may come from a time that has been corrected since.
     scheduler.catchUpStartTime =
@@ -83,24 +94,27 @@ export function createScheduler({ state, time, motor, schedule, runRule }) {
 
     const occurrences = takeDueOccurrences(now);
     const missed = occurrences.findLast(({ at }) => now - at >= MINUTE_MS);
-    const current = occurrences.findLast(({ at }) => now - at < MINUTE_MS);
     if (missed?.timer.mode === 'latching' && missed.at > scheduler.catchUpStartTime) {
-      fireTimer(missed.timer);
+      fireOccurrence(missed);
     }
-    if (current) fireTimer(current.timer);
-    scheduleCheck(now - (now % MINUTE_MS) + MINUTE_MS - time.getTime());
+    // Two are current when a daylight-saving change moves one onto the other.
+    occurrences.filter(({ at }) => now - at < MINUTE_MS).forEach(fireOccurrence);
+    cancelCheck();
+    cancelCheck = schedule(checkTimers, now - (now % MINUTE_MS) + MINUTE_MS - time.getTime());
   }
 
-  function scheduleCheck(delayMs) {
-    cancelCheck();
-    cancelCheck = schedule(checkTimers, delayMs);
+  /** The first check waits for the configuration: a missed timer may have been deleted since. */
+  function handleTimeChange() {
+    if (hasCheckedTimers) checkTimers();
+    else schedule(checkTimers, CONFIG_WAIT_MS);
   }
 
   return {
     checkTimers,
-    scheduleCheck,
+    handleTimeChange,
     skipMissedOccurrences,
-    overrideTimers,
+    cancelReturns,
+    handleSettingsChange,
     restoreReturns: () => [...scheduler.pendingReturns].forEach(scheduleReturn),
   };
 }

@@ -21,14 +21,14 @@ describe('a move', () => {
   test('expires early by the round trip of the time request', () => {
     const unit = startUnit();
     const serverTime = unit.getServerTime();
-    unit.advance(2000);
+    unit.advanceTime(2000);
     unit.synchronizeTime({ serverTime, roundTripMs: 2000 });
     assert.deepEqual(unit.sendCommand('extend', { deadline: serverTime + 1999 }), EXPIRED);
   });
 
   test('is discarded until the server has told the time, even with a real-time clock', () => {
     const unit = startUnit({ hasRealTimeClock: true });
-    unit.reboot();
+    unit.cyclePower();
     assert.deepEqual(unit.sendCommand('extend'), EXPIRED);
   });
 
@@ -49,7 +49,7 @@ describe('a move', () => {
   test('may have a lower sequence on a new connection', () => {
     const unit = startUnit();
     unit.sendCommand('stop', { sequence: 8 });
-    unit.connect();
+    unit.connectToServer();
     assert.deepEqual(unit.sendCommand('extend', { sequence: 1 }), ACKNOWLEDGED);
   });
 });
@@ -75,7 +75,7 @@ describe('a Stop', () => {
     const unit = startUnit({ events: [buildEvent()] });
     await unit.feedSamples(29);
     const firingTime = unit.getServerTime();
-    unit.advance(3000);
+    unit.advanceTime(3000);
 
     assert.deepEqual(unit.sendCommand('stop', { deadline: firingTime - 1 }), EXPIRED);
     assert.equal(unit.actuator.getActiveOutput(), 'extend');
@@ -85,9 +85,17 @@ describe('a Stop', () => {
 
   test('changes nothing on an idle motor', () => {
     const unit = startUnit({ positionPct: 40 });
-    const storedState = unit.storage.loadState();
-    unit.advance(1000);
+    const state = unit.getState();
+    unit.advanceTime(1000);
     assert.deepEqual(unit.sendCommand('stop'), ACKNOWLEDGED);
-    assert.deepEqual(unit.storage.loadState(), storedState);
+    assert.deepEqual([unit.getState(), unit.runs], [state, []]);
   });
+});
+
+test('a reversal is discarded when its rest would end after the deadline', () => {
+  const unit = startUnit();
+  unit.sendCommand('extend');
+  const deadline = unit.getServerTime() + 499;
+  assert.deepEqual(unit.sendCommand('retract', { deadline }), { failureReason: 'expired' });
+  assert.equal(unit.getState().motorState, 'extending');
 });

@@ -10,7 +10,7 @@ describe('an outage over a timer that retracts at 20:00', () => {
     unit.advanceTo('2027-01-04T19:58Z');
     unit.cutPower();
     unit.advanceTo(bootTime);
-    unit.boot();
+    unit.startController();
     return unit;
   }
 
@@ -18,8 +18,8 @@ describe('an outage over a timer that retracts at 20:00', () => {
     const unit = bootAfterOutage({ bootTime: '2027-01-04T19:59Z' });
     unit.advanceTo('2027-01-04T20:40Z');
     assert.deepEqual(unit.runs, []);
-    unit.connect();
-    unit.advance(HOUR_MS);
+    unit.connectToServer();
+    unit.advanceTime(HOUR_MS);
     assert.deepEqual(unit.getActionTimes(), ['2027-01-04T20:40:00Z']);
     assert.equal(unit.actuator.getPosition(), 0);
   });
@@ -32,27 +32,27 @@ describe('an outage over a timer that retracts at 20:00', () => {
   test('does not trust a real-time clock that has reset', async () => {
     const unit = startUnit({ hasRealTimeClock: true, timers: [{ ...retractTimer, savedAt: 0 }] });
     await unit.feedSamples(20);
-    unit.advance(MINUTE_MS);
+    unit.advanceTime(MINUTE_MS);
     unit.runs.length = 0;
     unit.clock.setSystemTime(new Date('2000-01-01T00:00Z'));
-    unit.reboot();
-    unit.advance(24 * HOUR_MS);
+    unit.cyclePower();
+    unit.advanceTime(24 * HOUR_MS);
     assert.deepEqual(unit.runs, []);
   });
 
   test('finishes the move when the power is cut at 20:00:05', () => {
     const unit = startUnit({ positionPct: 100, timers: [retractTimer] });
     unit.advanceTo('2027-01-04T20:00:05Z');
-    unit.reboot();
-    unit.advance(MINUTE_MS);
+    unit.cyclePower();
+    unit.advanceTime(MINUTE_MS);
     assert.equal(unit.actuator.getPosition(), 0);
   });
 
   test('runs only the latest missed occurrence', () => {
     const timers = [buildTimer({ time: '20:10', targetPct: 40 }), retractTimer];
     const unit = bootAfterOutage({ timers });
-    unit.connect();
-    unit.advance(HOUR_MS);
+    unit.connectToServer();
+    unit.advanceTime(HOUR_MS);
     assert.deepEqual(unit.runs, [['retract', 12_000]]);
   });
 
@@ -66,16 +66,16 @@ describe('an outage over a timer that retracts at 20:00', () => {
   for (const [reason, options] of Object.entries(skippedCases)) {
     test(`skips an occurrence that ${reason}`, () => {
       const unit = bootAfterOutage(options);
-      unit.connect();
-      unit.advance(HOUR_MS);
+      unit.connectToServer();
+      unit.advanceTime(HOUR_MS);
       assert.deepEqual(unit.runs, []);
     });
   }
 
   test('skips a timer that was deleted meanwhile', () => {
     const unit = bootAfterOutage();
-    unit.connect({ timers: [] });
-    unit.advance(HOUR_MS);
+    unit.connectToServer({ timers: [] });
+    unit.advanceTime(HOUR_MS);
     assert.deepEqual(unit.runs, []);
   });
 
@@ -83,8 +83,26 @@ describe('an outage over a timer that retracts at 20:00', () => {
     const unit = bootAfterOutage();
     unit.synchronizeTime();
     unit.moveTo(70);
-    unit.advance(HOUR_MS);
+    unit.advanceTime(HOUR_MS);
     assert.equal(unit.actuator.getPosition(), 70);
+  });
+
+  test('skips a deleted timer also when the first connection drops before its configuration', () => {
+    const unit = bootAfterOutage();
+    unit.synchronizeTime();
+    unit.advanceTime(1000);
+    unit.connectToServer({ timers: [] });
+    unit.advanceTime(HOUR_MS);
+    assert.deepEqual(unit.runs, []);
+  });
+
+  test('does not start the motor after a Stop that arrives before the configuration', () => {
+    const unit = bootAfterOutage();
+    unit.synchronizeTime();
+    unit.sendCommand('stop');
+    unit.applyConfig();
+    unit.advanceTime(HOUR_MS);
+    assert.deepEqual(unit.runs, []);
   });
 
   for (const [eventTime, expectedPct] of Object.entries({ '19:59': 0, '20:30': 80 })) {
@@ -94,12 +112,12 @@ describe('an outage over a timer that retracts at 20:00', () => {
         bootTime: `2027-01-04T${eventTime}Z`,
       });
       unit.clock.setSystemTime(0);
-      unit.reboot();
+      unit.cyclePower();
       await unit.feedSamples(29);
       unit.advanceTo('2027-01-04T20:40Z');
       assert.equal(unit.actuator.getPosition(), 80);
-      unit.connect();
-      unit.advance(HOUR_MS);
+      unit.connectToServer();
+      unit.advanceTime(HOUR_MS);
       assert.equal(unit.actuator.getPosition(), expectedPct);
     });
   }

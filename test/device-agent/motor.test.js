@@ -6,11 +6,11 @@ describe('run time', () => {
   test('a position command runs for its share of the stroke time', () => {
     const unit = startUnit();
     unit.moveTo(50);
-    unit.advance(9999);
+    unit.advanceTime(9999);
     assert.equal(unit.getState().motorState, 'extending');
     assert.equal(unit.getState().targetPct, 50);
 
-    unit.advance(1);
+    unit.advanceTime(1);
     const { motorState, positionPct, targetPct } = unit.getState();
     assert.deepEqual([motorState, positionPct, targetPct], ['stopped', 50, null]);
     assert.equal(unit.actuator.getPosition(), 50);
@@ -34,12 +34,12 @@ describe('run time', () => {
     const options = { positionPct: 50, truePositionPct: 45 };
     const manualUnit = startUnit(options);
     manualUnit.moveTo(100);
-    manualUnit.advance(MINUTE_MS);
+    manualUnit.advanceTime(MINUTE_MS);
     assert.equal(manualUnit.actuator.getPosition(), 95);
 
     const automaticUnit = startUnit({ ...options, events: [buildEvent({ targetPct: 100 })] });
     await automaticUnit.feedSamples(29);
-    automaticUnit.advance(MINUTE_MS);
+    automaticUnit.advanceTime(MINUTE_MS);
     assert.equal(automaticUnit.actuator.getPosition(), 100);
   });
 
@@ -47,7 +47,7 @@ describe('run time', () => {
     const unit = startUnit();
     unit.reports.length = 0;
     unit.moveTo(17);
-    unit.advance(MINUTE_MS);
+    unit.advanceTime(MINUTE_MS);
     assert.deepEqual(
       unit.reports.map(({ positionPct }) => positionPct),
       [0, 5, 10, 15, 17],
@@ -59,10 +59,10 @@ describe('replacing a move', () => {
   test('a new command continues from the position reached so far', () => {
     const unit = startUnit();
     unit.moveTo(80);
-    unit.advance(4000);
+    unit.advanceTime(4000);
     unit.moveTo(30);
     assert.deepEqual(unit.runs.at(-1), ['extend', 2000]);
-    unit.advance(MINUTE_MS);
+    unit.advanceTime(MINUTE_MS);
     assert.equal(unit.actuator.getPosition(), 30);
   });
 
@@ -70,7 +70,7 @@ describe('replacing a move', () => {
     const unit = startUnit();
     for (let index = 0; index < 100; index++) {
       unit.sendCommand('extend');
-      unit.advance(50);
+      unit.advanceTime(50);
       unit.sendCommand('stop');
     }
     assert.equal(unit.getState().positionPct, 25);
@@ -81,25 +81,25 @@ describe('outputs', () => {
   test('the motor rests 500 ms before it reverses', () => {
     const unit = startUnit();
     unit.sendCommand('extend');
-    unit.advance(4000);
+    unit.advanceTime(4000);
     unit.sendCommand('retract');
-    unit.advance(499);
+    unit.advanceTime(499);
     assert.equal(unit.actuator.getActiveOutput(), null);
     assert.equal(unit.getState().motorState, 'stopped');
-    unit.advance(1);
+    unit.advanceTime(1);
     assert.equal(unit.actuator.getActiveOutput(), 'retract');
   });
 
   test('a Stop between two directions does not shorten the rest', () => {
     const unit = startUnit({ positionPct: 50 });
     unit.sendCommand('extend');
-    unit.advance(1000);
+    unit.advanceTime(1000);
     unit.sendCommand('stop');
-    unit.advance(200);
+    unit.advanceTime(200);
     unit.sendCommand('retract');
-    unit.advance(299);
+    unit.advanceTime(299);
     assert.equal(unit.actuator.getActiveOutput(), null);
-    unit.advance(1);
+    unit.advanceTime(1);
     assert.equal(unit.actuator.getActiveOutput(), 'retract');
   });
 
@@ -108,7 +108,7 @@ describe('outputs', () => {
     unit.sendCommand('extend');
     unit.sendCommand('retract');
     unit.sendCommand('stop');
-    unit.advance(MINUTE_MS);
+    unit.advanceTime(MINUTE_MS);
     assert.deepEqual(unit.runs, [['extend', 12_000]]);
   });
 
@@ -119,7 +119,7 @@ describe('outputs', () => {
     assert.equal(unit.actuator.getActiveOutput(), null);
 
     unit.actuator.outputs.retract.turnOn(MINUTE_MS);
-    unit.boot();
+    unit.startController();
     assert.equal(unit.actuator.getActiveOutput(), null);
   });
 });
@@ -128,23 +128,23 @@ describe('run limit', () => {
   test('it counts across commands in one direction, and warns until the next move', () => {
     const unit = startUnit({ settings: { maxRunS: 10 } });
     unit.moveTo(40);
-    unit.advance(6000);
+    unit.advanceTime(6000);
     unit.moveTo(90);
-    unit.advance(MINUTE_MS);
+    unit.advanceTime(MINUTE_MS);
     assert.equal(unit.actuator.getPosition(), 50);
 
     unit.sendCommand('stop');
     assert.deepEqual(unit.getState().warnings, ['run_limit']);
     unit.moveTo(90);
     assert.deepEqual(unit.getState().warnings, []);
-    unit.advance(MINUTE_MS);
+    unit.advanceTime(MINUTE_MS);
     assert.equal(unit.actuator.getPosition(), 90);
   });
 
   test('cutting only the run into the limit switch is no warning', () => {
     const unit = startUnit({ settings: { maxRunS: 20 } });
     unit.sendCommand('extend');
-    unit.advance(MINUTE_MS);
+    unit.advanceTime(MINUTE_MS);
     assert.deepEqual(unit.runs, [['extend', 20_000]]);
     assert.deepEqual(unit.getState().warnings, []);
   });
@@ -152,8 +152,8 @@ describe('run limit', () => {
   test('a lowered limit applies to the running move', () => {
     const unit = startUnit();
     unit.sendCommand('extend');
-    unit.advance(6000);
-    unit.configure({ settings: { maxRunS: 5 } });
+    unit.advanceTime(6000);
+    unit.applyConfig({ settings: { maxRunS: 5 } });
     assert.equal(unit.actuator.getActiveOutput(), null);
     assert.deepEqual(unit.getState().warnings, ['run_limit']);
   });
@@ -162,13 +162,13 @@ describe('run limit', () => {
 describe('settings', () => {
   test('invert mirrors the position, swaps the outputs and changes nothing else', () => {
     const unit = startUnit({ positionPct: 30 });
-    unit.configure({ settings: { invert: true } });
+    unit.applyConfig({ settings: { invert: true } });
     assert.equal(unit.getState().positionPct, 70);
 
     unit.sendCommand('extend');
     assert.equal(unit.getState().motorState, 'extending');
     assert.equal(unit.actuator.getActiveOutput(), 'retract');
-    unit.advance(MINUTE_MS);
+    unit.advanceTime(MINUTE_MS);
     assert.equal(unit.getState().positionPct, 100);
   });
 
@@ -179,9 +179,9 @@ describe('settings', () => {
     test(`changing ${Object.keys(settings)} stops a manual move for good`, () => {
       const unit = startUnit();
       unit.sendCommand('extend');
-      unit.advance(4000);
-      unit.configure({ settings });
-      unit.advance(MINUTE_MS);
+      unit.advanceTime(4000);
+      unit.applyConfig({ settings });
+      unit.advanceTime(MINUTE_MS);
       assert.equal(unit.actuator.getPosition(), 20);
       assert.equal(unit.getState().positionPct, expectedPct);
     });
@@ -190,9 +190,9 @@ describe('settings', () => {
   test('other changes leave a move running', () => {
     const unit = startUnit();
     unit.moveTo(50);
-    unit.advance(4000);
-    unit.configure({ settings: { tempOffsetC: 1, timeZone: 'Asia/Tokyo' } });
-    unit.advance(MINUTE_MS);
+    unit.advanceTime(4000);
+    unit.applyConfig({ settings: { tempOffsetC: 1, timeZone: 'Asia/Tokyo' } });
+    unit.advanceTime(MINUTE_MS);
     assert.equal(unit.actuator.getPosition(), 50);
   });
 });

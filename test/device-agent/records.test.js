@@ -14,10 +14,10 @@ const assertIncreasing = (times) =>
 /** Boots an hour later with a wrong system clock, logs one reading, and returns its true time. */
 async function logReadingOffline(unit, systemTime) {
   unit.cutPower();
-  unit.advance(HOUR_MS);
+  unit.advanceTime(HOUR_MS);
   unit.clock.setSystemTime(new Date(systemTime));
-  unit.boot();
-  unit.advance(MINUTE_MS);
+  unit.startController();
+  unit.advanceTime(MINUTE_MS);
   await unit.feedSamples(20);
   return unit.getServerTime();
 }
@@ -27,8 +27,8 @@ describe('record times', () => {
     test(`are back-dated once the time is known, from a system clock at ${systemTime}`, async () => {
       const unit = startUnit();
       const offlineTime = await logReadingOffline(unit, systemTime);
-      unit.advance(HOUR_MS);
-      unit.connect();
+      unit.advanceTime(HOUR_MS);
+      unit.connectToServer();
       await unit.feedSamples(25);
       assert.deepEqual(getReadingTimes(unit), [offlineTime, unit.getServerTime()]);
     });
@@ -39,7 +39,7 @@ describe('record times', () => {
       await logReadingOffline(unit, systemTime);
       await logReadingOffline(unit, systemTime);
       const lastTime = await logReadingOffline(unit, systemTime);
-      unit.connect();
+      unit.connectToServer();
       assertIncreasing(getReadingTimes(unit));
       assert.equal(getReadingTimes(unit)[3], lastTime);
     });
@@ -48,20 +48,20 @@ describe('record times', () => {
   test('do not change with a later restart or clock correction', async () => {
     const unit = startUnit();
     const offlineTime = await logReadingOffline(unit, '1970-01-01');
-    unit.connect();
+    unit.connectToServer();
     unit.stepServerClock('2027-02-01T00:00Z');
     await logReadingOffline(unit, '2099-01-01');
-    unit.connect();
+    unit.connectToServer();
     assert.equal(getReadingTimes(unit)[0], offlineTime);
   });
 
   test('of a boot that never learns the time continue from the last record', async () => {
     const unit = startUnit();
     const firstTime = await logReadingOffline(unit, '1970-01-01');
-    unit.connect();
+    unit.connectToServer();
     await logReadingOffline(unit, '1970-01-01');
-    unit.reboot();
-    unit.connect();
+    unit.cyclePower();
+    unit.connectToServer();
     assert.deepEqual(getReadingTimes(unit), [firstTime, firstTime + MINUTE_MS]);
   });
 
@@ -91,11 +91,11 @@ describe('a crash during a firing', () => {
       }
       t.mock.method(unit.storage, methodName, crashDuringWrite, { times: 1 });
       const timer = buildTimer({ time: '12:00', targetPct: 80 });
-      assert.throws(() => unit.configure({ timers: [timer] }), /Crash/);
+      assert.throws(() => unit.applyConfig({ timers: [timer] }), /Crash/);
 
-      unit.reboot();
-      unit.connect();
-      unit.advance(MINUTE_MS);
+      unit.cyclePower();
+      unit.connectToServer();
+      unit.advanceTime(MINUTE_MS);
       const distinctActions = new Set(unit.getRecords('action').map(({ id, at }) => id + at));
       assert.equal(distinctActions.size, 1);
       assert.equal(unit.actuator.getPosition(), 80);
@@ -113,7 +113,7 @@ describe('a crash during a firing', () => {
 
     unit.storage.saveState(storedStates.find(({ events }) => !events[0].armed));
     unit.storage.clearRecords();
-    unit.boot();
+    unit.startController();
     await unit.feedSamples(29);
     assert.deepEqual(unit.getRecords('action'), [action]);
   });
@@ -122,11 +122,11 @@ describe('a crash during a firing', () => {
 describe('a change of claim', () => {
   test('drops the outbox and the pending return, and keeps the position', async () => {
     const unit = startUnit({ timers: [buildTimer({ time: '12:00', durationS: 600 })] });
-    unit.advance(MINUTE_MS);
+    unit.advanceTime(MINUTE_MS);
     await unit.feedSamples(20);
-    unit.configure({ deviceId: randomUUID(), timers: [] });
-    unit.advance(HOUR_MS);
-    unit.reboot();
+    unit.applyConfig({ deviceId: randomUUID(), timers: [] });
+    unit.advanceTime(HOUR_MS);
+    unit.cyclePower();
     assert.equal(unit.storage.hasRecords(), false);
     assert.equal(unit.getState().positionPct, 100);
   });
@@ -134,20 +134,20 @@ describe('a change of claim', () => {
   test('drops a move that would be resumed', async () => {
     const unit = startUnit({ events: [buildEvent()] });
     await unit.feedSamples(29);
-    unit.configure({ deviceId: null, events: [] });
-    unit.reboot();
-    unit.advance(MINUTE_MS);
+    unit.applyConfig({ deviceId: null, events: [] });
+    unit.cyclePower();
+    unit.advanceTime(MINUTE_MS);
     assert.equal(unit.runs.length, 1);
   });
 
   test('an unclaimed unit keeps its settings and records nothing until it is claimed', async () => {
     const unit = startUnit({ settings: { tempOffsetC: 2 } });
-    unit.configure({ deviceId: null });
+    unit.applyConfig({ deviceId: null });
     await unit.feedSamples(20);
     assert.equal(unit.getState().tempC, 22);
     assert.equal(unit.storage.hasRecords(), false);
 
-    unit.configure({ deviceId: randomUUID() });
+    unit.applyConfig({ deviceId: randomUUID() });
     await unit.feedSamples(20);
     assert.deepEqual(getReadingTimes(unit), [unit.getServerTime()]);
   });

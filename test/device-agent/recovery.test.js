@@ -6,9 +6,9 @@ describe('position', () => {
   test('it survives a shutdown during a move', () => {
     const unit = startUnit();
     unit.sendCommand('extend');
-    unit.advance(7000);
+    unit.advanceTime(7000);
     unit.shutDown();
-    unit.boot();
+    unit.startController();
     assert.equal(unit.getState().positionPct, 35);
     assert.deepEqual(unit.getState().warnings, []);
   });
@@ -16,8 +16,8 @@ describe('position', () => {
   test('it survives a power loss at rest', () => {
     const unit = startUnit();
     unit.moveTo(60);
-    unit.advance(MINUTE_MS);
-    unit.reboot();
+    unit.advanceTime(MINUTE_MS);
+    unit.cyclePower();
     assert.equal(unit.getState().positionPct, 60);
     assert.deepEqual(unit.getState().warnings, []);
   });
@@ -25,17 +25,17 @@ describe('position', () => {
   test('it is uncertain after a power loss during a move, until a whole stroke', () => {
     const unit = startUnit();
     unit.moveTo(90);
-    unit.advance(15_000);
-    unit.reboot();
-    unit.connect();
+    unit.advanceTime(15_000);
+    unit.cyclePower();
+    unit.connectToServer();
     unit.sendCommand('retract');
-    unit.advance(5000);
+    unit.advanceTime(5000);
     unit.sendCommand('stop');
     assert.deepEqual(unit.getState().warnings, ['position_uncertain']);
 
     unit.sendCommand('retract');
     assert.deepEqual(unit.runs.at(-1), ['retract', 22_000]);
-    unit.advance(MINUTE_MS);
+    unit.advanceTime(MINUTE_MS);
     assert.deepEqual(unit.getState().warnings, []);
     assert.equal(unit.actuator.getPosition(), 0);
   });
@@ -55,7 +55,7 @@ describe('position', () => {
       const unit = startUnit({ positionPct: null, truePositionPct: 55 });
       assert.deepEqual(unit.getState().warnings, ['position_uncertain']);
       unit.moveTo(targetPct);
-      unit.advance(MINUTE_MS);
+      unit.advanceTime(MINUTE_MS);
       assert.deepEqual(unit.runs[0], [firstOutput, 22_000]);
       assert.equal(unit.actuator.getPosition(), targetPct);
       assert.deepEqual(unit.getState().warnings, []);
@@ -65,10 +65,10 @@ describe('position', () => {
   test('under a short run limit, runs in one direction add up to the whole stroke', () => {
     const unit = startUnit({ positionPct: null, truePositionPct: 95, settings: { maxRunS: 12 } });
     unit.sendCommand('retract');
-    unit.advance(MINUTE_MS);
+    unit.advanceTime(MINUTE_MS);
     assert.deepEqual(unit.getState().warnings, ['position_uncertain', 'run_limit']);
     unit.sendCommand('retract');
-    unit.advance(MINUTE_MS);
+    unit.advanceTime(MINUTE_MS);
     assert.deepEqual(unit.getState().warnings, []);
     assert.equal(unit.actuator.getPosition(), 0);
   });
@@ -77,7 +77,7 @@ describe('position', () => {
     const unit = startUnit({ positionPct: 40 });
     unit.shutDown();
     unit.storage.saveState({ formatVersion: 0 });
-    unit.boot();
+    unit.startController();
     assert.equal(unit.getState().configVersion, 0);
     assert.deepEqual(unit.getState().warnings, ['position_uncertain']);
   });
@@ -85,31 +85,31 @@ describe('position', () => {
   test('after a power loss at 5% on the way down from 80%, an event ends at a true 80%', async () => {
     const unit = startUnit({ positionPct: 80, events: [buildEvent()] });
     unit.sendCommand('retract');
-    unit.advance(15_000);
-    unit.reboot();
+    unit.advanceTime(15_000);
+    unit.cyclePower();
     assert.equal(unit.actuator.getPosition(), 5);
     await unit.feedSamples(35);
-    unit.advance(MINUTE_MS);
+    unit.advanceTime(MINUTE_MS);
     assert.equal(unit.actuator.getPosition(), 80);
   });
 });
 
 describe('an interrupted move', () => {
   const interruptions = {
-    'a power loss': (unit) => unit.reboot(),
+    'a power loss': (unit) => unit.cyclePower(),
     'a restart'(unit) {
       unit.shutDown();
-      unit.boot();
+      unit.startController();
     },
     'a settings change'(unit) {
-      unit.configure({ settings: { strokeTimeS: 20 + unit.getState().configVersion } });
+      unit.applyConfig({ settings: { strokeTimeS: 20 + unit.getState().configVersion } });
     },
   };
 
   async function startAutomaticMove() {
     const unit = startUnit({ events: [buildEvent()] });
     await unit.feedSamples(29);
-    unit.advance(2000);
+    unit.advanceTime(2000);
     return unit;
   }
 
@@ -117,7 +117,7 @@ describe('an interrupted move', () => {
     test(`is resumed after ${cause} if it is automatic, without a second record`, async () => {
       const unit = await startAutomaticMove();
       interruptMove(unit);
-      unit.advance(MINUTE_MS);
+      unit.advanceTime(MINUTE_MS);
       assert.equal(unit.getState().positionPct, 80);
       assert.equal(unit.getRecords('action').length, 1);
     });
@@ -125,9 +125,9 @@ describe('an interrupted move', () => {
     test(`is resumed only once after ${cause}`, async () => {
       const unit = await startAutomaticMove();
       interruptMove(unit);
-      unit.advance(2000);
+      unit.advanceTime(2000);
       interruptMove(unit);
-      unit.advance(MINUTE_MS);
+      unit.advanceTime(MINUTE_MS);
       assert.equal(unit.actuator.getPosition(), 20);
     });
 
@@ -135,7 +135,7 @@ describe('an interrupted move', () => {
       const unit = await startAutomaticMove();
       unit.moveTo(60);
       interruptMove(unit);
-      unit.advance(MINUTE_MS);
+      unit.advanceTime(MINUTE_MS);
       assert.equal(unit.actuator.getPosition(), 10);
     });
   }
@@ -143,11 +143,11 @@ describe('an interrupted move', () => {
   test('rests before it resumes on the other output after invert changes', async () => {
     const unit = startUnit({ events: [buildEvent({ action: 'extend' })] });
     await unit.feedSamples(29);
-    unit.advance(2000);
-    unit.configure({ settings: { invert: true } });
-    unit.advance(499);
+    unit.advanceTime(2000);
+    unit.applyConfig({ settings: { invert: true } });
+    unit.advanceTime(499);
     assert.equal(unit.actuator.getActiveOutput(), null);
-    unit.advance(1);
+    unit.advanceTime(1);
     assert.equal(unit.actuator.getActiveOutput(), 'retract');
   });
 });

@@ -177,9 +177,9 @@ test('records of one claim are never sent under the next', async (t) => {
 });
 
 test('a temperature that changes every 5 ms is reported 20 times a second', async (t) => {
-  const { clock, sensor, connect } = startAgent(t, { sampleIntervalMs: 5 });
   let sampleCount = 0;
-  sensor.setTemperature(() => 20 + 0.2 * (sampleCount++ % 2));
+  const sensor = createSimulatedSensor(() => 20 + 0.2 * (sampleCount++ % 2));
+  const { clock, connect } = startAgent(t, { sensor, sampleIntervalMs: 5 });
   const connection = connect();
   await clock.tickAsync(1999);
   assert.equal(connection.getMessages('state_report').length, 40);

@@ -42,8 +42,8 @@ describe('firing', () => {
     const event = buildEvent();
     const unit = startUnit({ events: [event] });
     await unit.feedSamples(29);
-    unit.configure({ events: [] });
-    unit.advance(MINUTE_MS);
+    unit.applyConfig({ events: [] });
+    unit.advanceTime(MINUTE_MS);
 
     const { revision, startsArmed, ...expectedSnapshot } = event;
     const [{ triggerType, triggerSnapshot }] = unit.getRecords('action');
@@ -63,7 +63,7 @@ describe('firing', () => {
       events: [buildEvent({ thresholdC: 24, targetPct: 30 }), buildEvent()],
     });
     await unit.feedSamples(20);
-    unit.reboot();
+    unit.cyclePower();
     await unit.feedSamples(31, 31);
     assert.deepEqual(unit.runs, [['extend', 16_000]]);
     assert.deepEqual(unit.getState().armedEventIds, []);
@@ -88,10 +88,10 @@ describe('armed state', () => {
     const unit = startUnit({ events: [event] });
     await unit.feedSamples(29, 27.5);
     const changedEvent = { ...event, targetPct: 60, revision: 2 };
-    unit.configure({ events: [changedEvent] });
+    unit.applyConfig({ events: [changedEvent] });
     await unit.feedSamples(29, 27.5);
-    unit.configure({ events: [] });
-    unit.configure({ events: [changedEvent] });
+    unit.applyConfig({ events: [] });
+    unit.applyConfig({ events: [changedEvent] });
     await unit.feedSamples(29);
     assert.deepEqual(getFiredTargets(unit), [80, 60, 60]);
   });
@@ -101,12 +101,15 @@ describe('armed state', () => {
     const unit = startUnit({ events: [event] });
     await unit.feedSamples(29);
     unit.moveTo(20);
-    unit.advance(MINUTE_MS);
-    unit.reboot();
+    unit.advanceTime(MINUTE_MS);
+    unit.cyclePower();
     await unit.feedSamples(27.5, 28.5);
-    unit.connect({ events: [buildEvent({ thresholdC: 40 }), event], settings: { maxRunS: 90 } });
+    unit.connectToServer({
+      events: [buildEvent({ thresholdC: 40 }), event],
+      settings: { maxRunS: 90 },
+    });
     await unit.feedSamples(28.5);
-    unit.advance(MINUTE_MS);
+    unit.advanceTime(MINUTE_MS);
     assert.deepEqual(getFiredTargets(unit), [80]);
     assert.equal(unit.actuator.getPosition(), 20);
   });
@@ -145,9 +148,9 @@ describe('failed reads', () => {
     const unit = startUnit({ timers: [buildTimer({ time: '12:05' })] });
     await unit.feedSamples(null, null, null, null, null);
     unit.moveTo(50);
-    unit.advance(MINUTE_MS);
+    unit.advanceTime(MINUTE_MS);
     assert.equal(unit.actuator.getPosition(), 50);
-    unit.advance(5 * MINUTE_MS);
+    unit.advanceTime(5 * MINUTE_MS);
     assert.equal(unit.actuator.getPosition(), 100);
   });
 });

@@ -65,12 +65,12 @@ async function compareWithModel(operations) {
 
   function replaceRules(newRules) {
     rules = newRules;
-    unit.configure({ events: rules.map(convertToEvent) });
+    unit.applyConfig({ events: rules.map(convertToEvent) });
   }
 
   const handlers = {
-    reboot: () => unit.reboot(),
-    connect: () => unit.connect(),
+    reboot: () => unit.cyclePower(),
+    connect: () => unit.connectToServer(),
     delete: ({ index }) => replaceRules(rules.filter((rule) => rule.index !== index)),
     save(fields, revision) {
       const { index, direction, threshold, isArmed } = fields;
@@ -82,7 +82,7 @@ async function compareWithModel(operations) {
     },
     offset({ value }) {
       offset = value;
-      unit.configure({ settings: { tempOffsetC: offset / 10 } });
+      unit.applyConfig({ settings: { tempOffsetC: offset / 10 } });
     },
     async sample({ value }) {
       await unit.feedSamples(value && value / 10);

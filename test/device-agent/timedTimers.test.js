@@ -20,7 +20,7 @@ describe('the return', () => {
   test('comes durationS after the firing, to the earlier position', () => {
     const unit = startTimedPeriod();
     assert.equal(unit.actuator.getPosition(), 100);
-    unit.advance(HOUR_MS);
+    unit.advanceTime(HOUR_MS);
     assert.deepEqual(getReturns(unit), ['20:10:00 to 30']);
     assert.equal(unit.actuator.getPosition(), 30);
   });
@@ -28,14 +28,14 @@ describe('the return', () => {
   test('counts from the firing when that was late in the minute', () => {
     const timers = [buildTimer({ durationS: 60 })];
     const unit = startUnit({ startTime: '2027-01-04T20:00:45Z', timers });
-    unit.advance(HOUR_MS);
+    unit.advanceTime(HOUR_MS);
     assert.deepEqual(getReturns(unit), ['20:01:45 to 0']);
   });
 
   test('of Sunday 23:59, timed for 120 s, is on Monday at 00:01', () => {
     const timers = [buildTimer({ time: '23:59', days: 1 << 6, durationS: 120 })];
     const unit = startUnit({ startTime: '2027-01-10T23:30Z', timers });
-    unit.advance(HOUR_MS);
+    unit.advanceTime(HOUR_MS);
     assert.deepEqual(getReturns(unit), ['00:01:00 to 0']);
   });
 
@@ -43,30 +43,30 @@ describe('the return', () => {
     const unit = startUnit({ timers: [buildTimer({ durationS: 60 })] });
     unit.advanceTo('2027-01-04T19:59:58Z');
     unit.moveTo(60);
-    unit.advance(HOUR_MS);
+    unit.advanceTime(HOUR_MS);
     assert.deepEqual(getReturns(unit), ['20:01:00 to 60']);
   });
 
   test('is not moved by a clock correction', () => {
     const unit = startTimedPeriod();
     unit.stepServerClock('2027-01-04T20:31Z');
-    unit.advance(HOUR_MS);
+    unit.advanceTime(HOUR_MS);
     assert.deepEqual(getReturns(unit), ['20:40:00 to 30']);
   });
 
   test('keeps its time through a restart with a real-time clock', () => {
     const unit = startTimedPeriod({ hasRealTimeClock: true });
-    unit.reboot();
-    unit.advance(HOUR_MS);
+    unit.cyclePower();
+    unit.advanceTime(HOUR_MS);
     assert.deepEqual(getReturns(unit), ['20:10:00 to 30']);
   });
 
   test('runs at once after a restart with the time unknown', () => {
     const unit = startTimedPeriod();
-    unit.reboot();
-    unit.advance(MINUTE_MS);
-    unit.connect();
-    unit.advance(HOUR_MS);
+    unit.cyclePower();
+    unit.advanceTime(MINUTE_MS);
+    unit.connectToServer();
+    unit.advanceTime(HOUR_MS);
     assert.deepEqual(getReturns(unit), ['20:01:00 to 30']);
     assert.equal(unit.actuator.getPosition(), 30);
   });
@@ -76,8 +76,8 @@ describe('the return', () => {
     unit.sendCommand('stop');
     unit.moveTo(100);
     unit.sendCommand('retract', { deadline: 0 });
-    unit.configure({ timers: [] });
-    unit.advance(HOUR_MS);
+    unit.applyConfig({ timers: [] });
+    unit.advanceTime(HOUR_MS);
     assert.deepEqual(getReturns(unit), ['20:10:00 to 30']);
   });
 
@@ -86,7 +86,7 @@ describe('the return', () => {
     'a Stop that stops the motor': (unit) => unit.sendCommand('stop'),
     'a thermostat event': (unit) => unit.feedSamples(29),
     'a latching timer': (unit) =>
-      unit.configure({ timers: [buildTimer({ time: '20:05', targetPct: 55 })] }),
+      unit.applyConfig({ timers: [buildTimer({ time: '20:05', targetPct: 55 })] }),
   };
   for (const [cause, cancelReturn] of Object.entries(cancellations)) {
     test(`is cancelled by ${cause}`, async () => {
@@ -97,7 +97,7 @@ describe('the return', () => {
       });
       unit.advanceTo('2027-01-04T20:00:05Z');
       await cancelReturn(unit);
-      unit.advance(HOUR_MS);
+      unit.advanceTime(HOUR_MS);
       assert.deepEqual(getReturns(unit), []);
       assert.equal(unit.actuator.getPosition(), 55);
     });
@@ -112,21 +112,21 @@ describe('overlapping periods', () => {
 
   test('a timer that outlasts another takes over its return position', () => {
     const unit = startTimedPeriod({ timers: buildTimers(600) });
-    unit.advance(HOUR_MS);
+    unit.advanceTime(HOUR_MS);
     assert.deepEqual(getReturns(unit), ['20:15:00 to 30']);
   });
 
   test("a timer within another's period returns to that one's position", () => {
     const unit = startTimedPeriod({ timers: buildTimers(60) });
-    unit.advance(HOUR_MS);
+    unit.advanceTime(HOUR_MS);
     assert.deepEqual(getReturns(unit), ['20:06:00 to 100', '20:10:00 to 30']);
   });
 
   test('a restart within both periods returns once, to the first position', () => {
     const unit = startTimedPeriod({ timers: buildTimers(60) });
     unit.advanceTo('2027-01-04T20:05:30Z');
-    unit.reboot();
-    unit.advance(HOUR_MS);
+    unit.cyclePower();
+    unit.advanceTime(HOUR_MS);
     assert.deepEqual(getReturns(unit), ['20:05:30 to 30']);
   });
 
@@ -137,8 +137,15 @@ describe('overlapping periods', () => {
       });
       unit.advanceTo('2027-01-04T20:01:30Z');
       assert.equal(unit.actuator.getPosition(), 100);
-      unit.advance(HOUR_MS);
+      unit.advanceTime(HOUR_MS);
       assert.equal(unit.actuator.getPosition(), 0);
     });
   }
+});
+
+test('a return goes to the same physical position after invert has changed', () => {
+  const unit = startTimedPeriod();
+  unit.applyConfig({ settings: { invert: true } });
+  unit.advanceTime(HOUR_MS);
+  assert.equal(unit.actuator.getPosition(), 30);
 });

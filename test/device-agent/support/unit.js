@@ -83,7 +83,7 @@ export function startUnit({
     /** Each activation of an output, as `[name, durationMs]`. */
     runs: [],
     reports: [],
-    advance: (durationMs) => clock.tick(durationMs),
+    advanceTime: (durationMs) => clock.tick(durationMs),
     advanceTo: (time) => clock.tick(Date.parse(time) - unit.getServerTime()),
     getServerTime: () => serverTimeOffsetMs + clock.performance.now(),
     getState: () => controller.getState(),
@@ -96,7 +96,7 @@ export function startUnit({
     getActionTimes: () =>
       unit.getRecords('action').map(({ at }) => new Date(at).toISOString().replace('.000', '')),
 
-    boot() {
+    startController() {
       controller = createController({
         clock,
         storage,
@@ -116,9 +116,9 @@ export function startUnit({
       disk.state = state;
     },
 
-    reboot() {
+    cyclePower() {
       unit.cutPower();
-      unit.boot();
+      unit.startController();
     },
 
     synchronizeTime: (response) =>
@@ -129,14 +129,14 @@ export function startUnit({
       unit.synchronizeTime();
     },
 
-    connect(configChanges) {
+    connectToServer(configChanges) {
       controller.resetCommandSequence();
       unit.synchronizeTime();
-      unit.configure(configChanges);
+      unit.applyConfig(configChanges);
     },
 
     /** A timer object counts as saved when it is first passed. */
-    configure({ settings, ...changes } = {}) {
+    applyConfig({ settings, ...changes } = {}) {
       Object.assign(config, changes, { version: config.version + 1 });
       config.settings = { ...DEFAULT_SETTINGS, ...config.settings, ...settings };
       const timers = config.timers.map((timer) => {
@@ -165,7 +165,7 @@ export function startUnit({
     },
   };
 
-  unit.boot();
-  unit.connect(initialConfig);
+  unit.startController();
+  unit.connectToServer(initialConfig);
   return unit;
 }
