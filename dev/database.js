@@ -16,7 +16,7 @@ async function runOnServer(runQueries) {
     return await runQueries(client);
   } catch (error) {
     throw new Error(
-      `Cannot use PostgreSQL at ${client.host}:${client.port} as ${client.user}: ${error.message || error.code}\n` +
+      `Cannot use PostgreSQL at ${client.host}:${client.port}: ${error.message || error.code}\n` +
         'Start PostgreSQL, and set DATABASE_URL, in the environment or in .env, to a role with CREATEDB:\n' +
         '  DATABASE_URL=postgres://USER:PASSWORD@localhost/postgres',
     );

@@ -146,9 +146,12 @@ export const commandsQuerySchema = object({
   before: defineUuid('before').optional(),
 });
 
+// No field takes an object, and yup would treat some as its own references. Every field refuses NaN.
+const replaceObject = (value) => (value && typeof value === 'object' ? NaN : value);
+
 /** Returns the fields that `schema` declares, normalized, or throws `invalid_input`. */
 export function parseInput(schema, input) {
-  const entries = Object.keys(schema.fields).map((key) => [key, input?.[key]]);
+  const entries = Object.keys(schema.fields).map((key) => [key, replaceObject(input?.[key])]);
   try {
     return schema.validateSync(Object.fromEntries(entries), { abortEarly: false });
   } catch (error) {

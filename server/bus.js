@@ -1,7 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
+import Redis from 'ioredis';
 import createLocalEmitter from 'mqemitter';
 import createRedisEmitter from 'mqemitter-redis';
+
+function connectToRedis(connectionString, logger) {
+  // With a retry limit, a subscription made during an outage would be dropped without an error.
+  const subConn = new Redis(connectionString, { maxRetriesPerRequest: null });
+  const emitter = createRedisEmitter({ connectionString, subConn });
+  emitter.state.on('error', (error) => logger.warn({ err: error }, 'Redis request failed'));
+  return emitter;
+}
 
 async function subscribeToTopic(emitter, topic, handleMessage) {
   const listener = (message, done) => {
@@ -18,10 +27,7 @@ async function subscribeToTopic(emitter, topic, handleMessage) {
  */
 export function createBus({ redisUrl, logger }) {
   const instanceId = randomUUID();
-  const emitter = redisUrl
-    ? createRedisEmitter({ connectionString: redisUrl })
-    : createLocalEmitter();
-  emitter.state?.on('error', (error) => logger.warn({ err: error }, 'Redis request failed'));
+  const emitter = redisUrl ? connectToRedis(redisUrl, logger) : createLocalEmitter();
   let handleUnitMessage;
 
   return {

@@ -32,7 +32,7 @@ program
   .description("free a unit's claim, and delete its rules and history")
   .action(async (text) => {
     const serial = normalizeIdentifier(text);
-    await services.devices.releaseUnit(serial).catch((error) => {
+    await services.removals.releaseUnit(serial).catch((error) => {
       throw error.code === 'not_found' ? new Error(`No claimed unit has serial ${serial}`) : error;
     });
     console.log(`Released ${serial}`);

@@ -11,6 +11,10 @@ const LISTEN_BACKLOG = 4096;
 const DRAIN_TIMEOUT_MS = 3000;
 const SYSTEM_CLOCK = { now: Date.now, setTimeout, clearTimeout };
 
+function refuseUpgrade(request, socket) {
+  socket.on('error', () => {}).end('HTTP/1.1 400 Bad Request\r\n\r\n', () => socket.destroy());
+}
+
 /**
  * Migrates the database, and serves the API, the pushes and MQTT on one port. `webClient` is the
  * Express handler for every other path, and `handleUpgrade` takes every other WebSocket.
@@ -23,7 +27,7 @@ export async function createServer({
   publicUrl,
   trustProxy = false,
   webClient,
-  handleUpgrade = (request, socket) => socket.destroy(),
+  handleUpgrade = refuseUpgrade,
   clock = SYSTEM_CLOCK,
   logger = createLogger(),
 }) {
@@ -46,6 +50,7 @@ export async function createServer({
     startJob(services, 5000, gateway.reconcileUnits),
     startJob(services, 25_000, updates.checkSockets),
     startJob(services, 600_000, services.sessions.deleteExpiredTokens),
+    startJob(services, 600_000, services.removals.deleteDetachedDevices),
   ];
 
   async function close() {

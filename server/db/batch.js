@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { getTableColumns, sql } from 'drizzle-orm';
+import { retryOnDeadlock } from './connection.js';
 
 const MAX_BATCH_SIZE = 1000;
 
@@ -18,7 +19,8 @@ export function createBatcher(processBatch) {
     while (queue.length > 0) {
       const entries = queue.splice(0, MAX_BATCH_SIZE);
       try {
-        const results = await processBatch(entries.map(({ item }) => item));
+        const items = entries.map(({ item }) => item);
+        const results = await retryOnDeadlock(() => processBatch(items));
         entries.forEach(({ resolve }, index) => resolve(results?.[index]));
       } catch (error) {
         // Failing the queued items too keeps the queue bounded while the database is down.

@@ -6,14 +6,17 @@ import pg from 'pg';
 import * as schema from './schema.js';
 
 const CONNECTION_TIMEOUT_MS = 3000;
+const STATEMENT_TIMEOUT_MS = 7000;
 const QUERY_TIMEOUT_MS = 8000;
+const POOL_SIZE = 6;
 const MIGRATION_LOCK_ID = 1;
+const DEADLOCK_CODE = '40P01';
 // SQLSTATE classes: connection, authorization, missing database, rollback, resources, state, operator.
 const TRANSIENT_ERROR_PATTERN = /^(08|28|3D|40|53|55|57)/;
 
 const wrapClient = (client) => drizzle({ client, schema, casing: 'snake_case' });
 
-async function migrateDatabase(connectionString) {
+export async function migrateDatabase(connectionString) {
   const client = new pg.Client({
     connectionString,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
@@ -25,7 +28,7 @@ async function migrateDatabase(connectionString) {
       );
     });
     const db = wrapClient(client);
-    // Instances that start together take turns. The lock ends with the connection.
+    // Serializes instances that start together. Closing the connection releases the lock.
     await db.execute(sql`select pg_advisory_lock(${MIGRATION_LOCK_ID})`);
     await migrate(db, { migrationsFolder: `${import.meta.dirname}/migrations` });
   } finally {
@@ -33,12 +36,14 @@ async function migrateDatabase(connectionString) {
   }
 }
 
-/** Migrates the database and returns Drizzle on a pool, which `db.$client.end()` closes. */
-export async function openDatabase(connectionString) {
-  await migrateDatabase(connectionString);
+/** Drizzle on a pool, which `db.$client.end()` closes. */
+export function openDatabase(connectionString) {
   const pool = new pg.Pool({
     connectionString,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    max: POOL_SIZE,
+    // PostgreSQL times out first, because a statement that only the client abandons still commits.
+    statement_timeout: STATEMENT_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
     idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
   });
@@ -52,11 +57,18 @@ export function throwUnavailable(cause) {
   throw Object.assign(new ApiError('unavailable'), { cause });
 }
 
+/** PostgreSQL has rolled back the loser of a deadlock, so repeating it is safe. */
+export const retryOnDeadlock = (runQueries) =>
+  runQueries().catch((error) => {
+    if (error.cause?.code !== DEADLOCK_CODE) throw error;
+    return runQueries();
+  });
+
 /** Replaces `db.transaction`, which never returns its connection to the pool when BEGIN fails. */
 export async function runTransaction(db, runQueries) {
   const client = await db.$client.connect().catch(throwUnavailable);
   try {
-    const result = await wrapClient(client).transaction(runQueries);
+    const result = await retryOnDeadlock(() => wrapClient(client).transaction(runQueries));
     client.release();
     return result;
   } catch (error) {

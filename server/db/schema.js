@@ -107,13 +107,11 @@ export const devices = pgTable(
   'devices',
   {
     id: defineId(),
+    // Both are null from the removal until the device's history has been deleted.
     serial: text()
-      .notNull()
       .unique()
       .references(() => units.serial),
-    ownerId: uuid()
-      .notNull()
-      .references(() => users.id),
+    ownerId: uuid().references(() => users.id),
     name: text().notNull(),
     strokeTimeS: integer().notNull(),
     invert: boolean().notNull(),

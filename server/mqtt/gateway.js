@@ -14,15 +14,15 @@ export async function createUnitGateway(services) {
   const closedSessions = new Set();
   let connectionCount = 0;
 
-  function noteMessage(client) {
+  function countMessage(client) {
     const connection = connectionsByClient.get(client);
     connection.quota.addMessage();
-    connection.session?.markHeard();
+    connection.session?.updateLastSeen();
     return connection;
   }
 
   function handlePayload(client, payload) {
-    const { quota, session } = noteMessage(client);
+    const { quota, session } = countMessage(client);
     if (!session || client.closed) return;
     session.handlePayload(payload).then(
       () => quota.releaseBytes(payload.length),
@@ -42,7 +42,6 @@ export async function createUnitGateway(services) {
 
   /** A session stays in `closedSessions`, to be retried, until the database has its disconnect. */
   async function storeDisconnect(session) {
-    closedSessions.add(session);
     await session.storeDisconnect();
     closedSessions.delete(session);
   }
@@ -54,6 +53,7 @@ export async function createUnitGateway(services) {
       onExceeded: (reason) => closeClient(client, new Error(reason)),
     });
     socket.on('message', (data) => quota.addBytes(data.length));
+    socket.on('close', () => endSession(client));
     connectionsByClient.set(client, { client, quota, id: `${instanceId}/${++connectionCount}` });
   }
 
@@ -75,18 +75,22 @@ export async function createUnitGateway(services) {
 
   function endSession(client) {
     const { id, session } = connectionsByClient.get(client);
-    if (connectionsById.delete(id)) storeDisconnect(session).catch(() => {});
+    if (!connectionsById.delete(id)) return;
+    closedSessions.add(session);
+    // A replaced connection's unit stays online while its new one gets to the handshake.
+    const isReplaced = broker.clients[client.id] && broker.clients[client.id] !== client;
+    if (!isReplaced) storeDisconnect(session).catch(() => {});
   }
 
   const broker = await createBroker({ verifySecret: units.verifySecret, onPayload: handlePayload });
-  broker.on('client', startSession).on('clientDisconnect', endSession);
+  broker.on('client', startSession);
   broker.on('clientError', logClientError).on('connectionError', logClientError);
   for (const eventName of ['ping', 'subscribe']) {
-    broker.on(eventName, (packet, client) => noteMessage(client).quota.releaseBytes(0));
+    broker.on(eventName, (packet, client) => countMessage(client).quota.releaseBytes(0));
   }
 
   await leases.renewLease(instanceId);
-  await bus.subscribeToUnitMessages(({ connectionId, message }) => {
+  bus.subscribeToUnitMessages(({ connectionId, message }) => {
     const connection = connectionsById.get(connectionId);
     if (connection) sendMessage(connection, message);
   });
@@ -110,6 +114,7 @@ export async function createUnitGateway(services) {
       socketServer.close();
       await new Promise((resolve) => broker.close(resolve));
       for (const socket of socketServer.clients) socket.terminate();
+      for (const { client } of connectionsById.values()) endSession(client);
       await Promise.allSettled([...closedSessions].map(storeDisconnect));
     },
   };

@@ -34,7 +34,7 @@ export function createQuota({ clock, onExceeded }) {
       }
     },
 
-    /** The acknowledgement that a command calls for is not the unit's doing. */
+    /** Exempts the acknowledgement of a command, which the server requested. */
     exemptMessage() {
       messageCount -= 1;
     },

@@ -14,13 +14,13 @@ function parseMessage(payload) {
  */
 export function createUnitSession(services, { serial, connectionId, sendMessage }) {
   const { bus, clock, commands, config, logger, records, reports } = services;
-  let lastHeardTime = clock.now();
+  let lastSeenTime = clock.now();
   let hasHandshake = false;
   let reportedRuleState;
   let pendingAck;
 
   const storeReport = (fields) =>
-    reports.storeReport({ serial, connectionId, lastSeen: new Date(lastHeardTime), ...fields });
+    reports.storeReport({ serial, connectionId, lastSeen: new Date(lastSeenTime), ...fields });
 
   async function storeCurrentReport(fields) {
     if (!hasHandshake) return null;
@@ -74,8 +74,8 @@ export function createUnitSession(services, { serial, connectionId, sendMessage 
   };
 
   return {
-    markHeard() {
-      lastHeardTime = clock.now();
+    updateLastSeen() {
+      lastSeenTime = clock.now();
     },
 
     async handlePayload(payload) {

@@ -33,7 +33,15 @@ function listRuleRoutes(name, rules, schema) {
 }
 
 /** Each route has a `handle` function, and may have a `body` or `query` schema and a `status`. */
-export const listRoutes = ({ accounts, commands, devices, history, thermoEvents, timers }) => ({
+export const listRoutes = ({
+  accounts,
+  commands,
+  devices,
+  history,
+  removals,
+  thermoEvents,
+  timers,
+}) => ({
   [`post ${DEVICE_PATH}/commands`]: {
     body: schemas.commandSchema,
     handle: ({ device, input }) => commands.sendCommand(device, input),
@@ -54,7 +62,7 @@ export const listRoutes = ({ accounts, commands, devices, history, thermoEvents,
   [`get ${DEVICE_PATH}`]: { handle: ({ device }) => devices.getDevice(device) },
   [`delete ${DEVICE_PATH}`]: {
     query: schemas.deleteQuerySchema,
-    handle: ({ device, input }) => devices.removeDevice(device, input.version),
+    handle: ({ device, input }) => removals.removeDevice(device, input.version),
   },
   [`get ${DEVICE_PATH}/settings`]: { handle: ({ device }) => devices.getSettings(device) },
   [`put ${DEVICE_PATH}/settings`]: {

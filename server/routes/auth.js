@@ -18,12 +18,12 @@ const FONT_DIRECTORY = path.dirname(
 
 const eta = new Eta({ views: VIEW_DIRECTORY, cache: true });
 
-const toText = (value) => (typeof value === 'string' ? value : '');
+const coerceText = (value) => (typeof value === 'string' ? value : '');
 
 function renderForm(request, page, error) {
-  const { search } = new URL(request.originalUrl, 'http://localhost');
-  const email = toText(request.body?.email);
-  return eta.render('form', { page, query: search, email, error, limits: LIMITS });
+  const query = request.originalUrl.replace(/^[^?]*/, '');
+  const email = coerceText(request.body?.email);
+  return eta.render('form', { page, query, email, error, limits: LIMITS });
 }
 
 /** The hosted pages and the token calls, mounted at /auth. */
@@ -56,7 +56,7 @@ export function createAuthRouter({ accounts, logger, sessions }, publicUrl) {
     if (prefersJson(request)) return response.json(session);
     if (request.query.client === 'app') return response.send(eta.render('hand-over', { session }));
     setCookie(request, response, session.refreshToken);
-    const nextPath = toText(request.query.next);
+    const nextPath = coerceText(request.query.next);
     response.redirect(303, LOCAL_PATH_PATTERN.test(nextPath) ? nextPath : '/');
   }
 
@@ -65,7 +65,7 @@ export function createAuthRouter({ accounts, logger, sessions }, publicUrl) {
   router.use(rejectForeignOrigin, cookieParser(), parseJson, parseForm);
 
   router.all('/reset-password', async (request, response, next) => {
-    await accounts.verifyResetToken(toText(request.query.token));
+    await accounts.verifyResetToken(coerceText(request.query.token));
     next();
   });
 
@@ -86,17 +86,19 @@ export function createAuthRouter({ accounts, logger, sessions }, publicUrl) {
   });
 
   router.post('/refresh', async (request, response) => {
-    const bodyToken = toText(request.body?.refreshToken);
+    const bodyToken = coerceText(request.body?.refreshToken);
     if (bodyToken) return response.json(await sessions.refreshSession(bodyToken));
     const { refreshToken, ...session } = await sessions.refreshSession(
-      toText(request.cookies[COOKIE_NAME]),
+      coerceText(request.cookies[COOKIE_NAME]),
     );
     setCookie(request, response, refreshToken);
     response.json(session);
   });
 
   router.post('/sign-out', async (request, response) => {
-    await sessions.endSession(toText(request.body?.refreshToken ?? request.cookies[COOKIE_NAME]));
+    await sessions.endSession(
+      coerceText(request.body?.refreshToken ?? request.cookies[COOKIE_NAME]),
+    );
     response.clearCookie(COOKIE_NAME, getCookieOptions(request)).status(204).end();
   });
 

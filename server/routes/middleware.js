@@ -7,7 +7,7 @@ const MAX_BODY_SIZE = '16kb';
 export const parseJson = express.json({ limit: MAX_BODY_SIZE });
 export const parseForm = express.urlencoded({ limit: MAX_BODY_SIZE });
 
-function toApiError(error) {
+function convertToApiError(error) {
   if (error instanceof ApiError) return error;
   if (isTransientError(error)) return new ApiError('unavailable');
   // Express and its body parsers set `status` on the errors that the client caused.
@@ -20,7 +20,7 @@ export const prefersJson = (request) => request.accepts(['html', 'json']) === 'j
 /** Answers with JSON, or with the HTML of `renderPage(request, error)` where a browser asks for it. */
 export const createErrorHandler = (logger, renderPage) => (error, request, response, next) => {
   if (response.headersSent) return next(error);
-  const { status, code, message, fields, retryAfterS } = toApiError(error);
+  const { status, code, message, fields, retryAfterS } = convertToApiError(error);
 
   // Headers, query strings and bodies hold secrets, so none of them is logged.
   const entry = { method: request.method, path: request.originalUrl.split('?')[0], status, code };

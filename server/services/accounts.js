@@ -8,7 +8,7 @@ import { requireVersion } from './versions.js';
 
 const RESET_LIFETIME_MS = 86_400_000;
 
-export function createAccountService({ db, bus, clock, config, devices, rateLimits, sessions }) {
+export function createAccountService({ db, bus, clock, rateLimits, removals, sessions }) {
   const findUser = (condition) => db.query.users.findFirst({ where: condition });
 
   async function getUser(userId) {
@@ -81,15 +81,18 @@ export function createAccountService({ db, bus, clock, config, devices, rateLimi
         if (!(await verifyPassword(passwordHash, password)))
           throw new ApiError('password_incorrect');
       });
-      const serials = await runTransaction(db, async (transaction) => {
-        // The lock keeps a concurrent claim from adding a device after they were released.
+      const { claims, endedSessions } = await runTransaction(db, async (transaction) => {
+        // The lock keeps a concurrent claim from adding a device after the others were detached.
         await transaction.select().from(users).where(eq(users.id, userId)).for('update');
-        const releasedSerials = await devices.releaseOwnedUnits(transaction, userId);
-        await sessions.endUserSessions(transaction, userId);
+        const result = {
+          claims: await removals.detachOwnedDevices(transaction, userId),
+          endedSessions: await sessions.deleteUserSessions(transaction, userId),
+        };
         await transaction.delete(users).where(eq(users.id, userId));
-        return releasedSerials;
+        return result;
       });
-      await Promise.all(serials.map(config.sendConfig));
+      endedSessions.forEach(bus.announceSessionEnd);
+      await removals.completeRemoval(claims);
     },
 
     /** Returns a single-use token, or null when no account has this e-mail address. */
@@ -111,15 +114,16 @@ export function createAccountService({ db, bus, clock, config, devices, rateLimi
 
     async resetPassword(token, password) {
       const passwordHash = await hashPassword(password);
-      await runTransaction(db, async (transaction) => {
+      const endedSessions = await runTransaction(db, async (transaction) => {
         const [user] = await transaction
           .update(users)
           .set({ passwordHash, resetTokenHash: null, resetExpiresAt: null })
           .where(matchResetToken(token))
           .returning();
         if (!user) throw new ApiError('reset_link_invalid');
-        await sessions.endUserSessions(transaction, user.id);
+        return sessions.deleteUserSessions(transaction, user.id);
       });
+      endedSessions.forEach(bus.announceSessionEnd);
     },
   };
 }

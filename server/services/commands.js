@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import { ApiError } from '@pushrod/domain/errors';
 import { COMMAND_TIMEOUT_MS } from '@pushrod/domain/limits';
-import { and, eq, getTableColumns, gt, inArray, lte, notExists, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, inArray, lte, ne, notExists, sql } from 'drizzle-orm';
 import { createBatcher, defineInputTable, listInsertValues, selectAsJson } from '../db/batch.js';
 import { commands, devices, units } from '../db/schema.js';
 import { serializeCommand } from './serializers.js';
@@ -69,7 +70,7 @@ export function createCommandService({ db, bus, clock }) {
     bus.sendToUnit(connectionId, { type: 'command', id, sequence, kind, targetPct, deadline });
   }
 
-  async function deliverPendingStops(serial) {
+  async function deliverPendingStops(serial, condition) {
     const rows = await db
       .select({ command: selectAsJson(commands), connectionId: units.connectionId })
       .from(commands)
@@ -79,6 +80,7 @@ export function createCommandService({ db, bus, clock }) {
         and(
           eq(devices.serial, serial),
           eq(commands.kind, 'stop'),
+          condition,
           eq(commands.status, 'sent'),
           gt(commands.deadline, new Date(clock.now())),
         ),
@@ -87,13 +89,28 @@ export function createCommandService({ db, bus, clock }) {
     rows.forEach(deliverCommand);
   }
 
-  /** A repeated request is not a new Stop, so it supersedes nothing. */
-  async function recordStop({ id, deviceId, createdAt }) {
-    const isNewRequest = notExists(db.select().from(commands).where(eq(commands.id, id)));
+  async function dispatchCommand(request) {
+    const row = await insertCommand(request);
+    if (row?.command.status === 'sent') deliverCommand(row);
+    return row;
+  }
+
+  async function dispatchStop(request, device) {
+    const hasRequestId = eq(commands.id, request.id);
+    // A repeated request is not a new Stop, so it supersedes nothing.
     await db
       .update(devices)
-      .set({ lastStopAt: sql`greatest(${devices.lastStopAt}, ${createdAt})` })
-      .where(and(eq(devices.id, deviceId), isNewRequest));
+      .set({ lastStopAt: sql`greatest(${devices.lastStopAt}, ${request.createdAt})` })
+      .where(
+        and(eq(devices.id, device.id), notExists(db.select().from(commands).where(hasRequestId))),
+      );
+    const row = await dispatchCommand(request);
+    if (!row) return row;
+
+    // The unit may have connected during the insert, too early for its handshake to find the Stop.
+    const hasNewConnection = ne(units.connectionId, row.connectionId ?? '');
+    await deliverPendingStops(device.serial, and(hasRequestId, hasNewConnection));
+    return row;
   }
 
   async function getStoredCommand({ id, deviceId }) {
@@ -107,7 +124,7 @@ export function createCommandService({ db, bus, clock }) {
 
     async sendCommand(device, { id, kind, targetPct, issuedAt }) {
       const now = clock.now();
-      const issueTime = issuedAt ? Math.min(Date.parse(issuedAt), now) : now;
+      const issueTime = issuedAt ? Math.max(0, Math.min(Date.parse(issuedAt), now)) : now;
       const request = {
         id: id ?? randomUUID(),
         deviceId: device.id,
@@ -117,15 +134,15 @@ export function createCommandService({ db, bus, clock }) {
         issuedAt: new Date(issueTime),
         deadline: new Date(issueTime + COMMAND_TIMEOUT_MS),
       };
-      if (kind === 'stop') await recordStop(request);
-      const row = await insertCommand(request);
+      const row = await (kind === 'stop'
+        ? dispatchStop(request, device)
+        : dispatchCommand(request));
       if (!row) return getStoredCommand(request);
 
+      // Aedes writes in the next turn of the event loop, and its write is the urgent one.
+      await setImmediate();
       const command = serializeCommand(row.command);
-      if (command.status === 'sent') deliverCommand(row);
       bus.pushToAccount(device.ownerId, { type: 'command', command });
-      // The unit may have connected during the insert, too early for its handshake to find the Stop.
-      if (kind === 'stop' && !row.connectionId) await deliverPendingStops(device.serial);
       return command;
     },
 

@@ -1,27 +1,12 @@
 import { ApiError } from '@pushrod/domain/errors';
 import { DEFAULT_SETTINGS } from '@pushrod/domain/limits';
-import { eq, inArray, sql } from 'drizzle-orm';
-import { runTransaction } from '../db/connection.js';
+import { eq } from 'drizzle-orm';
 import { devices, units, users } from '../db/schema.js';
 import { verifyPassword } from './secrets.js';
 import { serializeDevice, serializeSettings } from './serializers.js';
-import { nextConfigVersion, requireVersion } from './versions.js';
+import { requireVersion } from './versions.js';
 
-// An offline unit's last temperature was measured for its previous owner.
-const releasedState = sql`case when ${units.connectionId} is null
-  then ${units.state} || '{"tempC": null}' else ${units.state} end`;
-
-/** Deletes devices with their rules and history, which leaves their units an empty configuration. */
-async function deleteDevices(transaction, condition) {
-  const serials = transaction.select({ serial: devices.serial }).from(devices).where(condition);
-  await transaction
-    .update(units)
-    .set({ ...nextConfigVersion, state: releasedState })
-    .where(inArray(units.serial, serials));
-  return transaction.delete(devices).where(condition).returning();
-}
-
-export function createDeviceService({ db, bus, config, rateLimits }) {
+export function createDeviceService({ db, config, rateLimits }) {
   async function findDevices(condition) {
     const rows = await db
       .select({ device: devices, unit: units })
@@ -36,15 +21,6 @@ export function createDeviceService({ db, bus, config, rateLimits }) {
     const unit = await db.query.units.findFirst({ where: eq(units.serial, serial) });
     if (!unit) throw new ApiError('unit_not_found');
     if (!(await verifyPassword(unit.claimCodeHash, code))) throw new ApiError('code_incorrect');
-  }
-
-  async function removeMatchingDevice(condition, version) {
-    const device = await runTransaction(db, async (transaction) => {
-      const [deletedDevice] = await deleteDevices(transaction, condition);
-      return requireVersion(deletedDevice, version);
-    });
-    bus.pushToAccount(device.ownerId, { type: 'device_removed', deviceId: device.id });
-    await config.sendConfig(device.serial);
   }
 
   return {
@@ -77,15 +53,6 @@ export function createDeviceService({ db, bus, config, rateLimits }) {
           .values({ ...settings, serial, ownerId, firstConfigVersion: configVersion });
       });
       return serializeDevice(unit.device, unit);
-    },
-
-    removeDevice: ({ id }, version) => removeMatchingDevice(eq(devices.id, id), version),
-
-    releaseUnit: (serial) => removeMatchingDevice(eq(devices.serial, serial)),
-
-    async releaseOwnedUnits(transaction, ownerId) {
-      const deletedDevices = await deleteDevices(transaction, eq(devices.ownerId, ownerId));
-      return deletedDevices.map(({ serial }) => serial);
     },
 
     async getSettings(device) {

@@ -1,18 +1,21 @@
 import { ApiError } from '@pushrod/domain/errors';
 import { RANGE_DURATIONS_MS, summarizeReadings } from '@pushrod/domain/readings';
 import { countFirings } from '@pushrod/domain/thermostat';
-import { and, desc, eq, gte, sql } from 'drizzle-orm';
+import { and, between, desc, eq, sql } from 'drizzle-orm';
 import { commands, devices, readings } from '../db/schema.js';
 import { serializeCommand } from './serializers.js';
+
+const MAX_CLOCK_SKEW_MS = 60_000;
 
 /** Reads a device's activity and temperatures. */
 export function createHistoryService({ db, clock }) {
   async function loadReadings(device, range) {
     const startTime = new Date(clock.now() - RANGE_DURATIONS_MS[range]);
+    const endTime = new Date(clock.now() + MAX_CLOCK_SKEW_MS);
     const series = db
       .select()
       .from(readings)
-      .where(and(eq(readings.deviceId, device.id), gte(readings.at, startTime)))
+      .where(and(eq(readings.deviceId, device.id), between(readings.at, startTime, endTime)))
       .orderBy(readings.at)
       .as('series');
     // Two JSON arrays parse several times faster than one row per reading.

@@ -1,5 +1,5 @@
 import { createBus } from '../bus.js';
-import { openDatabase } from '../db/connection.js';
+import { migrateDatabase, openDatabase } from '../db/connection.js';
 import { createAccountService } from './accounts.js';
 import { createCommandService } from './commands.js';
 import { createConfigService } from './config.js';
@@ -8,6 +8,7 @@ import { createHistoryService } from './history.js';
 import { createLeaseService } from './leases.js';
 import { createRateLimitService } from './rateLimits.js';
 import { createRecordService } from './records.js';
+import { createRemovalService } from './removals.js';
 import { createReportService } from './reports.js';
 import { createRuleService, THERMO_EVENT_TYPE, TIMER_TYPE } from './rules.js';
 import { createSessionService } from './sessions.js';
@@ -15,29 +16,34 @@ import { createUnitService } from './units.js';
 
 /** Connects to the database and the bus, and wires the services to them and to one another. */
 export async function openServices({ databaseUrl, redisUrl, clock, logger }) {
-  const db = await openDatabase(databaseUrl);
+  await migrateDatabase(databaseUrl);
+  const db = openDatabase(databaseUrl);
   const bus = createBus({ redisUrl, logger });
   const context = { db, bus, clock, logger };
+  // A second pool, so that a Stop never waits for a connection behind edits and history queries.
+  const controlContext = { ...context, db: openDatabase(databaseUrl) };
   const config = createConfigService(context);
   const rateLimits = createRateLimitService(context);
-  const sessions = createSessionService(context);
-  const devices = createDeviceService({ ...context, config, rateLimits });
+  const sessions = createSessionService(controlContext);
+  const reports = createReportService(controlContext);
+  const removals = createRemovalService({ ...context, config });
 
   return {
     ...context,
     config,
-    devices,
+    removals,
+    reports,
     sessions,
-    accounts: createAccountService({ ...context, config, devices, rateLimits, sessions }),
-    commands: createCommandService(context),
+    accounts: createAccountService({ ...context, rateLimits, removals, sessions }),
+    commands: createCommandService(controlContext),
+    devices: createDeviceService({ ...context, config, rateLimits }),
     history: createHistoryService(context),
-    leases: createLeaseService(context),
+    leases: createLeaseService({ ...controlContext, reports }),
     records: createRecordService(context),
-    reports: createReportService(context),
     thermoEvents: createRuleService({ clock, config }, THERMO_EVENT_TYPE),
     timers: createRuleService({ clock, config }, TIMER_TYPE),
     units: createUnitService(context),
     checkDatabase: () => db.execute('select 1'),
-    close: () => Promise.all([bus.close(), db.$client.end()]),
+    close: () => Promise.all([bus.close(), db.$client.end(), controlContext.db.$client.end()]),
   };
 }

@@ -1,12 +1,10 @@
-import { eq, inArray, lte, sql } from 'drizzle-orm';
-import { runTransaction } from '../db/connection.js';
+import { eq, like, lte } from 'drizzle-orm';
 import { instances, units } from '../db/schema.js';
-import { nextRevision } from './versions.js';
 
 const LEASE_DURATION_MS = 20_000;
 
 /** An instance that dies cannot report its units offline, so the others do when its lease ends. */
-export function createLeaseService({ db, clock }) {
+export function createLeaseService({ db, clock, reports }) {
   return {
     /** Resolves to false when the instance held no lease, and so has no online units. */
     async renewLease(instanceId) {
@@ -19,17 +17,22 @@ export function createLeaseService({ db, clock }) {
       return rowCount > 0;
     },
 
-    expireLeases: () =>
-      runTransaction(db, async (transaction) => {
-        const expired = await transaction
-          .delete(instances)
-          .where(lte(instances.expiresAt, new Date(clock.now())))
-          .returning();
-        const instanceIds = expired.map(({ id }) => id);
-        await transaction
-          .update(units)
-          .set({ connectionId: null, revision: nextRevision })
-          .where(inArray(sql`split_part(${units.connectionId}, '/', 1)`, instanceIds));
-      }),
+    async expireLeases() {
+      const isExpired = lte(instances.expiresAt, new Date(clock.now()));
+      for (const { id } of await db.select().from(instances).where(isExpired)) {
+        const connections = await db
+          .select({
+            serial: units.serial,
+            connectionId: units.connectionId,
+            lastSeen: units.lastSeen,
+          })
+          .from(units)
+          .where(like(units.connectionId, `${id}/%`));
+        await Promise.all(
+          connections.map((row) => reports.storeReport({ ...row, isClosed: true })),
+        );
+        await db.delete(instances).where(eq(instances.id, id));
+      }
+    },
   };
 }

@@ -1,4 +1,4 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
 import { createBatcher, defineInputTable, listInsertValues } from '../db/batch.js';
 import { runTransaction } from '../db/connection.js';
 import { commands, devices, readings, thermoEvents } from '../db/schema.js';
@@ -52,10 +52,11 @@ const RECORD_TYPES = {
 
 /** Drops the records of a claim that has ended, and locks the others against removal. */
 async function groupRecordsByClaim(transaction, batches) {
+  const deviceIds = new Set(batches.map(({ deviceId }) => deviceId));
   const claims = await transaction
     .select({ id: devices.id, serial: devices.serial, ownerId: devices.ownerId })
     .from(devices)
-    .where(inArray(devices.id, [...new Set(batches.map(({ deviceId }) => deviceId))]))
+    .where(and(inArray(devices.id, [...deviceIds]), isNotNull(devices.serial)))
     .for('key share');
   const claimsById = new Map(claims.map((claim) => [claim.id, { ...claim, records: [] }]));
   for (const { serial, deviceId, records } of batches) {

@@ -107,7 +107,7 @@ function listFirstAcks(reports) {
   return [...acksByKey.values()];
 }
 
-/** Stores units' presence, state and acknowledgements, in the order in which they were heard. */
+/** Stores units' presence, state and acknowledgements, in their order of arrival. */
 export function createReportService({ db, bus }) {
   const updateStatement = prepareUpdate(db);
 

@@ -1,5 +1,5 @@
 import { ApiError } from '@pushrod/domain/errors';
-import { and, eq, gt, inArray, lt } from 'drizzle-orm';
+import { and, eq, gt, inArray, lt, notExists } from 'drizzle-orm';
 import { createBatcher, defineInputTable } from '../db/batch.js';
 import { runTransaction } from '../db/connection.js';
 import { devices, sessions, tokens } from '../db/schema.js';
@@ -53,11 +53,6 @@ export function createSessionService({ db, bus, clock }) {
     return { accessToken, refreshToken, expiresAt };
   }
 
-  async function endSessions(transaction, condition) {
-    const endedSessions = await transaction.delete(sessions).where(condition).returning();
-    for (const session of endedSessions) bus.announceSessionEnd(session);
-  }
-
   return {
     /** Checks the token and, given a `deviceId`, that its user owns that device. */
     async authorizeAccess(accessToken, deviceId) {
@@ -92,21 +87,28 @@ export function createSessionService({ db, bus, clock }) {
         return issueTokens(transaction, token.sessionId);
       }),
 
-    endSession(refreshToken) {
+    async endSession(refreshToken) {
       const sessionIds = db
         .select({ id: tokens.sessionId })
         .from(tokens)
         .where(eq(tokens.refreshHash, hashToken(refreshToken)));
-      return endSessions(db, inArray(sessions.id, sessionIds));
+      const [session] = await db
+        .delete(sessions)
+        .where(inArray(sessions.id, sessionIds))
+        .returning();
+      if (session) bus.announceSessionEnd(session);
     },
 
-    endUserSessions: (transaction, userId) => endSessions(transaction, eq(sessions.userId, userId)),
+    deleteUserSessions: (transaction, userId) =>
+      transaction.delete(sessions).where(eq(sessions.userId, userId)).returning(),
 
     async deleteExpiredTokens() {
       const now = new Date(clock.now());
       await db
         .delete(tokens)
         .where(and(lt(tokens.refreshExpiresAt, now), lt(tokens.accessExpiresAt, now)));
+      const sessionTokens = db.select().from(tokens).where(eq(tokens.sessionId, sessions.id));
+      await db.delete(sessions).where(notExists(sessionTokens));
     },
   };
 }

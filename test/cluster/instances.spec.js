@@ -1,14 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { findFreePort } from '../../dev/network.js';
 import { RISE_EVENT } from '../server/fixtures.js';
 import { claimUnit, openUpdates, sendRequest, signUp } from '../support/account.js';
 import { createTestDatabase } from '../support/database.js';
-import {
-  findFreePort,
-  provisionUnits,
-  startProcess,
-  startServerProcess,
-} from '../support/process.js';
+import { provisionUnits, startProcess, startServerProcess } from '../support/process.js';
 import { connectScriptedUnit } from '../support/scriptedUnit.js';
 import { waitUntil } from '../support/wait.js';
 

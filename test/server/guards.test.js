@@ -143,6 +143,7 @@ const EDGE_VALUES = [
   null,
   [5],
   { toString: 1 },
+  { __isYupRef: true },
 ];
 const edgeValue = fc.oneof(
   { weight: 3, arbitrary: fc.constantFrom(...EDGE_VALUES) },

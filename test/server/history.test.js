@@ -82,7 +82,7 @@ test("a unit cannot write to another unit's history or events", async () => {
 
 test('each range covers its own readings', async () => {
   const { account, device, path, unit } = await createOnlineDevice();
-  const readings = [23, 25, 7 * 24 + 1, 30 * 24 + 1].map((hourCount, index) =>
+  const readings = [23, 25, 7 * 24 + 1, 30 * 24 + 1, -1].map((hourCount, index) =>
     buildReading(getPastTime(hourCount), index),
   );
   await unit.sendRecords(device.id, readings);

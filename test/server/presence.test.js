@@ -50,10 +50,12 @@ test('a silent socket is offline after its keep-alive', async () => {
 
 test('a reconnect that replaces an open socket leaves the unit online', async () => {
   const { account, path, unit, connectUnit } = await createOnlineDevice();
+  const updates = await account.openUpdates();
   const newUnit = await connectUnit();
   await waitUntil(() => !unit.client.connected);
   const command = await account.post(`${path}/commands`, { kind: 'extend' });
   assert.equal((await newUnit.takeMessage('command')).id, command.id);
+  assert.ok(!updates.messages.some(({ device }) => device?.online === false));
 });
 
 test('a replaced connection on another instance changes neither state nor presence', async (context) => {

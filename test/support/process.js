@@ -1,24 +1,20 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import net from 'node:net';
+import { createRequire } from 'node:module';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
+import { findFreePort } from '../../dev/network.js';
 import { getBrokerUrl } from './server.js';
 import { waitUntil } from './wait.js';
 
 const ROOT_DIRECTORY = path.join(import.meta.dirname, '../..');
+const [, ...START_ARGUMENTS] = createRequire(import.meta.url)(
+  '../../package.json',
+).scripts.start.split(' ');
 const START_TIMEOUT_MS = 30_000;
 
 const buildOptions = (env) => ({ cwd: ROOT_DIRECTORY, env: { ...process.env, ...env } });
-
-export async function findFreePort() {
-  const server = net.createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address();
-  await once(server.close(), 'close');
-  return port;
-}
 
 /** Starts a program in the project's root. `stop(signal)` resolves to its exit code. */
 export function startProcess(command, args, env) {
@@ -48,7 +44,7 @@ export function startProcess(command, args, env) {
   };
 }
 
-/** Runs the production entry point, on a free port unless `env` sets PORT. */
+/** Runs the server as `npm start` does, on a free port unless `env` sets PORT. */
 export async function startServerProcess(databaseUrl, env) {
   const settings = {
     DATABASE_URL: databaseUrl,
@@ -56,7 +52,7 @@ export async function startServerProcess(databaseUrl, env) {
     PORT: await findFreePort(),
     ...env,
   };
-  const server = startProcess(process.execPath, ['server/index.js'], settings);
+  const server = startProcess(process.execPath, START_ARGUMENTS, settings);
   const [, url] = await server.waitForOutput(/Listening on (http:[^"]+)/);
   return { ...server, url, port: settings.PORT, brokerUrl: getBrokerUrl(url) };
 }

@@ -16,8 +16,8 @@ CREATE TABLE "commands" (
 --> statement-breakpoint
 CREATE TABLE "devices" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
-	"serial" text NOT NULL,
-	"owner_id" uuid NOT NULL,
+	"serial" text,
+	"owner_id" uuid,
 	"name" text NOT NULL,
 	"stroke_time_s" integer NOT NULL,
 	"invert" boolean NOT NULL,
