@@ -38,7 +38,9 @@ export const DeviceRow = memo(function DeviceRow({ device, isSelected, onOpen })
           {formatTemperature(device.lastTempC, tempUnit)}
         </Text>
       </Row>
-      <PositionBar device={device} color={isLive ? Color.accent : Color.inactive} />
+      {device.lastSeen && (
+        <PositionBar device={device} color={isLive ? Color.accent : Color.inactive} />
+      )}
       {device.warnings.map((warning) => (
         <Row key={warning} gap={Gap.small}>
           <Icon name="warning-outline" color="accent" />

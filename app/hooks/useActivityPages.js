@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { mergeCommands } from '../helpers/commands';
+import { RECENT_COMMAND_COUNT } from '../stores/resourceActions';
 import { useActions } from './useAppStore';
 import { useAsyncAction } from './useAsyncAction';
 import { useResource } from './useResource';
-import { RECENT_COMMAND_COUNT } from '../stores/resourceActions';
 
 const PAGE_SIZE = 50;
 

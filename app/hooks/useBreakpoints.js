@@ -6,11 +6,12 @@ export function useBreakpoints() {
   // Of the screen, since a tablet's keyboard can shrink the window to the height of a phone.
   const screenSize = Dimensions.get('screen');
   const isPhone = Math.min(screenSize.width, screenSize.height) < Breakpoint.tablet;
+  const isLandscapePhone = isPhone && width >= Breakpoint.tablet;
   return {
     isNarrow: width < Breakpoint.compact,
-    isCompact: width < Breakpoint.regular,
-    isLandscapePhone: isPhone && width >= Breakpoint.tablet,
+    isCompact: width < Breakpoint.regular || isLandscapePhone,
+    isLandscapePhone,
     hasTwoPanes: !isPhone && width >= Breakpoint.twoPanes,
-    hasTwoColumns: width >= (isPhone ? Breakpoint.tablet : Breakpoint.twoColumns),
+    hasTwoColumns: width >= Breakpoint.twoColumns || isLandscapePhone,
   };
 }

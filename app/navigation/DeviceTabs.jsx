@@ -28,14 +28,18 @@ const TABS = [
 export function DeviceTabs({ route, navigation }) {
   const { t } = useTranslation();
   const { deviceId } = route.params;
-  const { hasTwoPanes } = useBreakpoints();
+  const { hasTwoPanes, isNarrow } = useBreakpoints();
   const { device, ...polling } = usePolledDevice(deviceId);
   const showDevices = () => navigation.popTo('Devices');
   if (!device) return <DevicePlaceholder {...polling} />;
 
   return (
     <Screen maxWidth={Size.page}>
-      <ScreenHeader title={device.name} onBack={hasTwoPanes ? undefined : showDevices}>
+      <ScreenHeader
+        title={device.name}
+        variant={isNarrow ? 'cardTitle' : 'heading'}
+        onBack={hasTwoPanes ? undefined : showDevices}
+      >
         <OnlineStatus device={device} />
       </ScreenHeader>
       <Tab.Navigator

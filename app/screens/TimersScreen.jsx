@@ -2,12 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button';
 import { PendingSyncNotice } from '../components/DeviceNotices';
 import { EmptyState, LoadingState } from '../components/EmptyState';
-import { ScrollContent } from '../components/Layout';
+import { layoutStyles, Row, ScrollContent } from '../components/Layout';
 import { Text } from '../components/Text';
 import { TimerCard } from '../components/timers/TimerCard';
 import { useIsOffline } from '../hooks/useAppStore';
 import { useResource } from '../hooks/useResource';
 import { NEW_RULE_ID } from '../navigation/linking';
+
+// Below a longer list, the Add Timer button would be outside the viewport.
+const MAX_SHORT_LIST_LENGTH = 3;
 
 export function TimersScreen({ device, navigation }) {
   const { t } = useTranslation();
@@ -24,6 +27,7 @@ export function TimersScreen({ device, navigation }) {
   if (!timers.data) return <LoadingState {...timers} />;
   if (!settings.data) return <LoadingState {...settings} />;
   const { timeZone } = settings.data;
+  const isLongList = timers.data.length > MAX_SHORT_LIST_LENGTH;
 
   return (
     <ScrollContent>
@@ -37,11 +41,16 @@ export function TimersScreen({ device, navigation }) {
         />
       ) : (
         <>
-          <Text variant="caption">{t('timers.timeZone', { timeZone })}</Text>
+          <Row>
+            <Text variant="caption" style={layoutStyles.fill}>
+              {t('timers.timeZone', { timeZone })}
+            </Text>
+            {isLongList && <Button {...addAction} shape="pill" />}
+          </Row>
           {timers.data.map((timer) => (
             <TimerCard key={timer.id} timer={timer} timeZone={timeZone} onEdit={openEditor} />
           ))}
-          <Button {...addAction} />
+          {!isLongList && <Button {...addAction} />}
         </>
       )}
     </ScrollContent>

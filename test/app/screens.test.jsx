@@ -206,6 +206,14 @@ test('Thermo adds an event with a negative threshold, which then fires', async (
   expect(screen.getByLabelText('Temperature graph')).toHaveAccessibilityValue({ text: /^20\s°C/ });
 });
 
+test('Thermo’s extremes include a live value that is not logged yet', async () => {
+  const { unit } = await renderDevice('Thermo');
+  unit.setTemperature(19.7);
+  await advanceTime(6000);
+  expect(unit.device.getReadings('24h').minC).toBe(20);
+  expectText('Min 19.7 °C · Max 20 °C');
+});
+
 test('Timers adds a timer with the platform’s picker, and deletes it after a confirmation', async () => {
   const { unit } = await renderDevice('Timers');
   await pressButton('Add Timer');

@@ -68,6 +68,23 @@ test('the slider stays under the pointer during a move, and sends on release', a
   expect(await device.get('/commands')).toHaveLength(2);
 });
 
+test('a drag that an outage interrupts sends nothing', async ({ page, device, unit }) => {
+  await page.goto(device.url);
+  await expect(getSlider(page)).toBeEnabled();
+  await getSlider(page).hover();
+  await page.mouse.down();
+  await expect(getSlider(page)).toHaveValue('50');
+  unit.setWifi(false);
+  await expect(getSlider(page)).toHaveValue('0');
+
+  unit.setWifi(true);
+  await expect(getSlider(page)).toBeEnabled();
+  await page.mouse.up();
+  await getButton(page, 'Stop').click();
+  await expect(page.getByRole('status')).toHaveText(/StopAcknowledged/);
+  expect(await listKinds(device)).toEqual(['stop']);
+});
+
 test('the keyboard alone opens a device, moves it and stops it', async ({ page, device }) => {
   await page.goto('/');
   await getButton(page, /Greenhouse vent/).press('Enter');

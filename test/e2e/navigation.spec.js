@@ -1,5 +1,13 @@
 import { claimUnit } from '../support/account.js';
-import { expect, getButton, getField, getText, openTab, test } from './fixtures.js';
+import {
+  expect,
+  getButton,
+  getField,
+  getPositionTile,
+  getText,
+  openTab,
+  test,
+} from './fixtures.js';
 
 test('each screen has a URL and a title, and Back and reload work', async ({ page, device }) => {
   await page.goto('/');
@@ -56,6 +64,7 @@ test('a wide screen keeps the list beside the open device', async ({
   await getButton(page, 'Discard').click();
   await expect(page).toHaveURL(`/device/${coopDoor.id}`);
   await expect(getText(page, 'Device offline – not connected yet')).toBeVisible();
+  await expect(getPositionTile(page)).toContainText('–Not known yet');
   await openTab(page, 'Thermo');
   await expect(getText(page, 'No readings yet')).toBeVisible();
   await getButton(page, 'Add Device').click();

@@ -38,6 +38,8 @@ test('the event form shows the rule, its history and what can undo it', async ({
   await getField(page, 'Threshold').fill('40');
   await expect(getText(page, 'Would not have fired')).toBeVisible();
   await expect(getText(page, 'This overlaps')).toBeHidden();
+  await device.post('/timers', EVENING_TIMER);
+  await expect(getText(page, 'The 20:30 timer can undo')).toContainText('dropped below 39 °C');
 });
 
 test('an event saved past its threshold offers "Move now"', async ({ page, device }) => {

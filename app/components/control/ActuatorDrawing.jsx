@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, G, Line, Rect } from 'react-native-svg';
+import Svg, { Circle, G, Line, Path, Rect } from 'react-native-svg';
 import { formatPercent } from '../../helpers/format';
 import { useIsLive } from '../../hooks/useAppStore';
 import { useLivePosition } from '../../hooks/useLivePosition';
@@ -21,13 +21,14 @@ export function ActuatorDrawing({ device, targetPct }) {
   const positionPct = useLivePosition(device);
   const isLive = useIsLive(device);
   const rodColor = isLive ? Color.accent : Color.inactive;
+  const hasTarget = isLive && targetPct !== null;
   const label = t('control.drawing', { position: formatPercent(device.positionPct) });
 
   return (
     <View accessible role="img" aria-label={label} style={styles.container}>
       <View style={styles.drawing}>
         <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
-          {isLive && targetPct !== null && (
+          {hasTarget && (
             <Rod
               positionPct={targetPct}
               fill={Color.card}
@@ -35,12 +36,13 @@ export function ActuatorDrawing({ device, targetPct }) {
               strokeDasharray="3 3"
             />
           )}
-          <Rod positionPct={positionPct} fill={rodColor} stroke={rodColor} />
+          <Rod positionPct={positionPct} fill={rodColor} stroke={rodColor} strokeWidth={2} />
           <Circle cx={getEyeX(positionPct)} cy={AXIS_Y} r={5.5} fill={Color.card} />
           <Housing isRunning={isLive && device.motorState !== 'stopped'} />
           {SCALE_MARKS.map((mark) => (
             <ScaleMark key={mark} positionPct={mark} />
           ))}
+          {hasTarget && <TargetMark positionPct={targetPct} />}
         </Svg>
       </View>
     </View>
@@ -77,6 +79,11 @@ function ScaleMark({ positionPct }) {
       {positionPct % 50 === 0 && <AxisLabel x={x} y={86} text={positionPct} />}
     </>
   );
+}
+
+/** A triangle on the scale, since the rod covers its outline while it retracts. */
+function TargetMark({ positionPct }) {
+  return <Path d={`M${getEyeX(positionPct)} 63l5 9h-10z`} fill={Color.accent} />;
 }
 
 const styles = StyleSheet.create({

@@ -51,8 +51,8 @@ function PositionTile({ device, isLive }) {
     <Tile
       icon="resize-outline"
       label={t('control.position')}
-      value={formatPercent(positionPct)}
-      detail={isLive ? motion : t('control.lastKnown')}
+      value={device.lastSeen ? formatPercent(positionPct) : t('units.unknown')}
+      detail={isLive ? motion : t(device.lastSeen ? 'control.lastKnown' : 'control.notReported')}
     />
   );
 }

@@ -23,6 +23,10 @@ export function HistoryCard({ device, events }) {
   const { isCompact } = useBreakpoints();
   const [range, setRange] = useState(RANGES[0]);
   const { data: readings, ...polling } = useResource(device.id, range, POLL_INTERVAL_MS);
+  // The live value is logged only in steps, so it can lie outside the logged extremes.
+  const liveTempC = isLive ? device.lastTempC : null;
+  const temperatures = [readings?.minC, readings?.maxC, liveTempC].filter(Number.isFinite);
+  const hasPoints = readings?.points.length > 0;
 
   return (
     <Card style={styles.card}>
@@ -41,8 +45,8 @@ export function HistoryCard({ device, events }) {
       </Row>
       <Text variant="caption">
         {t('graph.extremes', {
-          min: formatTemperature(readings?.minC ?? null, tempUnit),
-          max: formatTemperature(readings?.maxC ?? null, tempUnit),
+          min: formatTemperature(hasPoints ? Math.min(...temperatures) : null, tempUnit),
+          max: formatTemperature(hasPoints ? Math.max(...temperatures) : null, tempUnit),
         })}
       </Text>
       <View style={styles.graph}>
@@ -54,9 +58,7 @@ export function HistoryCard({ device, events }) {
             message={t('graph.emptyHint')}
           />
         )}
-        {readings?.points.length > 0 && (
-          <TemperatureGraph readings={readings} events={events} range={range} />
-        )}
+        {hasPoints && <TemperatureGraph readings={readings} events={events} range={range} />}
       </View>
     </Card>
   );

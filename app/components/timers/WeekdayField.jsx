@@ -32,5 +32,5 @@ export function WeekdayField({ name, label }) {
 const styles = StyleSheet.create({
   // Seven touch targets do not fit a narrow screen, so the weekend gets a second row.
   wrappedGroup: { flexWrap: 'wrap' },
-  wrappedWeekday: { flexBasis: '18%' },
+  wrappedWeekday: { flexBasis: '18%', maxWidth: '19.5%' },
 });

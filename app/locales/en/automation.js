@@ -62,8 +62,10 @@ export const automation = {
       no_return: 'Nothing moves it back. Add an opposite event or a timer, or move it yourself.',
       opposite_event:
         'This overlaps with “{{rule}}”. One can undo the other before it is ready again, and leave the actuator in the wrong position. Set the thresholds further apart.',
-      timer:
-        'The {{rule}} timer can undo this move, and the event will not fire again until the temperature has passed {{rearm}}.',
+      timer_rise:
+        'The {{rule}} timer can undo this move, and the event will not fire again until the temperature has dropped below {{rearm}}.',
+      timer_fall:
+        'The {{rule}} timer can undo this move, and the event will not fire again until the temperature has risen above {{rearm}}.',
     },
     delete: 'Delete event',
     deleteDialog: {

@@ -37,7 +37,7 @@ export const devices = {
     position_uncertain: {
       title: 'Position uncertain',
       message:
-        'The unit is new, or lost power during a move. Press Extend or Retract and let it finish.',
+        'The unit is new, or lost power during a move. Press Extend or Retract and let it finish. Until then, any move first runs to one end.',
     },
     run_limit: {
       title: 'Stopped by the run limit',
@@ -56,6 +56,7 @@ export const devices = {
     timeLeft: '{{duration}} left',
     live: 'Live',
     lastKnown: 'Last known',
+    notReported: 'Not known yet',
     noReading: 'No reading',
     moveTo: 'Move to',
     drawing: 'Actuator at {{position}}',

@@ -26,7 +26,7 @@ export const general = {
   connection: {
     no_connection: 'You are offline',
     unavailable: 'Pushrod is unavailable right now',
-    readOnly: 'Showing saved data. Changes are blocked until you reconnect.',
+    readOnly: 'Showing saved data. Changes are blocked.',
     advice: 'Check your Wi-Fi or mobile data.',
   },
   crash: {
