@@ -9,9 +9,8 @@ import { getBrokerUrl } from './server.js';
 import { waitUntil } from './wait.js';
 
 const ROOT_DIRECTORY = path.join(import.meta.dirname, '../..');
-const [, ...START_ARGUMENTS] = createRequire(import.meta.url)(
-  '../../package.json',
-).scripts.start.split(' ');
+const { scripts } = createRequire(import.meta.url)('../../package.json');
+const START_ARGUMENTS = scripts.start.replace('exec node ', '').split(' ');
 const START_TIMEOUT_MS = 30_000;
 
 const buildOptions = (env) => ({ cwd: ROOT_DIRECTORY, env: { ...process.env, ...env } });
