@@ -39,16 +39,24 @@ export function createBatcher(processBatch) {
 
 /**
  * A table that a statement reads from the JSON array in the placeholder `name`, so that one
- * prepared statement serves a batch of any size. Returns `source`, for FROM, and each column.
+ * prepared statement serves a batch of any size. Returns `source`, each column, and each row's `index`.
  */
 export function defineInputTable(name, columnTypes) {
   const entries = Object.entries(columnTypes);
   const definitions = entries.map(([key, type]) => `"${key}" ${type}`).join(', ');
+  const rows = sql`json_to_recordset(${sql.placeholder(name)}) as (${sql.raw(definitions)})`;
   return {
-    source: sql`json_to_recordset(${sql.placeholder(name)}) as ${sql.raw(`${name}(${definitions})`)}`,
+    // The condition always holds. It lowers the planner's estimate from 100 rows to 1, so that it
+    // looks each row up by its key instead of hashing the joined tables.
+    source: sql`(select * from rows from (${rows}) with ordinality
+      where sign(ordinality) = 1) as ${sql.raw(name)}`,
+    index: sql.raw(`${name}.ordinality::int - 1`),
     ...Object.fromEntries(entries.map(([key]) => [key, sql.raw(`${name}."${key}"`)])),
   };
 }
+
+export const matchAny = (column, placeholderName) =>
+  sql`${column} = any(${sql.placeholder(placeholderName)})`;
 
 /** The select list of an INSERT … SELECT: `values` in column order, and defaults for the rest. */
 export function listInsertValues(table, values) {

@@ -5,7 +5,7 @@ function parseMessage(payload) {
   if (payload.length > MAX_MESSAGE_BYTES) {
     throw new Error(`message of ${payload.length} bytes exceeds ${MAX_MESSAGE_BYTES}`);
   }
-  return uplinkSchema.parse(JSON.parse(payload));
+  return uplinkSchema.parse(JSON.parse(payload.toString()));
 }
 
 /**

@@ -13,7 +13,6 @@ import { serializeCommand } from './serializers.js';
  */
 function prepareInsert(db) {
   const requests = defineInputTable('requests', {
-    index: 'int',
     id: 'uuid',
     deviceId: 'uuid',
     kind: 'text',
@@ -55,8 +54,7 @@ export function createCommandService({ db, bus, clock }) {
 
   /** Resolves to nothing when the id is taken, also by an earlier item of the same batch. */
   const insertCommand = createBatcher(async (items) => {
-    const requests = JSON.stringify(items.map((item, index) => ({ ...item, index })));
-    const rows = await insertStatement.execute({ requests });
+    const rows = await insertStatement.execute({ requests: JSON.stringify(items) });
     const rowsById = new Map(rows.map((row) => [row.command.id, row]));
     return items.map(({ id, deviceId }) => {
       const row = rowsById.get(id);

@@ -1,15 +1,15 @@
 import { ApiError } from '@pushrod/domain/errors';
-import { and, eq, inArray, like, ne, sql } from 'drizzle-orm';
-import { createBatcher } from '../db/batch.js';
+import { and, eq, like, ne, sql } from 'drizzle-orm';
+import { createBatcher, matchAny } from '../db/batch.js';
 import { runTransaction } from '../db/connection.js';
 import { units } from '../db/schema.js';
 import { serializeConfig, serializeDevice } from './serializers.js';
 import { nextConfigVersion } from './versions.js';
 
 /** Units with their device, events and timers, read by one statement and so from one snapshot. */
-const findUnits = (db, serials) =>
+const findUnits = (db, condition) =>
   db.query.units.findMany({
-    where: inArray(units.serial, serials),
+    where: condition,
     with: { device: { with: { events: true, timers: true } } },
   });
 
@@ -21,9 +21,11 @@ function requireClaim(unit, device) {
 
 /** Settings, events and timers, which reach a unit as one versioned configuration. */
 export function createConfigService({ db, bus }) {
+  const unitQuery = findUnits(db, matchAny(units.serial, 'serials')).prepare('find_units');
+
   const loadUnit = createBatcher(async (serials) => {
     const unitsBySerial = new Map(
-      (await findUnits(db, serials)).map((unit) => [unit.serial, unit]),
+      (await unitQuery.execute({ serials })).map((unit) => [unit.serial, unit]),
     );
     return serials.map((serial) => unitsBySerial.get(serial));
   });
@@ -38,11 +40,12 @@ export function createConfigService({ db, bus }) {
    * result, and returns the edited unit. The lock on the unit's row serializes concurrent edits.
    */
   async function editUnit(serial, applyEdit) {
+    const hasSerial = eq(units.serial, serial);
     const [unit] = await runTransaction(db, async (transaction) => {
-      await transaction.update(units).set(nextConfigVersion).where(eq(units.serial, serial));
-      const [lockedUnit] = await findUnits(transaction, [serial]);
+      await transaction.update(units).set(nextConfigVersion).where(hasSerial);
+      const [lockedUnit] = await findUnits(transaction, hasSerial);
       await applyEdit(transaction, lockedUnit);
-      return findUnits(transaction, [serial]);
+      return findUnits(transaction, hasSerial);
     });
     const { device } = unit;
     bus.sendToUnit(unit.connectionId, serializeConfig(unit));

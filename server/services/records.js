@@ -1,9 +1,9 @@
-import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { createBatcher, defineInputTable, listInsertValues } from '../db/batch.js';
-import { runTransaction } from '../db/connection.js';
 import { commands, devices, readings, thermoEvents } from '../db/schema.js';
 
 const input = defineInputTable('records', {
+  serial: 'text',
   deviceId: 'uuid',
   at: 'float8',
   tempC: 'float8',
@@ -15,24 +15,32 @@ const input = defineInputTable('records', {
 });
 const recordTime = sql`to_timestamp(${input.at} / 1000)`;
 
-/** Ignoring conflicts is what stores a resent record once. */
-const buildInsert = (transaction, table, values) =>
-  transaction
-    .insert(table)
-    .select(sql`select ${listInsertValues(table, { ...input, ...values })} from ${input.source}`)
-    .onConflictDoNothing();
+// Drops the records of a claim that has ended, and locks the other claims against deletion.
+const selectClaimedRecords = (columns) => sql`
+  select ${columns} from ${input.source}
+  join ${devices} on ${devices.id} = ${input.deviceId} and ${devices.serial} = ${input.serial}
+  for key share of ${devices}`;
 
-async function insertReadings(transaction, records) {
-  await buildInsert(transaction, readings, { at: recordTime }).execute({ records });
+/** Ignores a record that is stored already, and returns the devices that got a new one. */
+function prepareInsert(db, name, table, values) {
+  const rows = selectClaimedRecords(listInsertValues(table, { ...input, ...values }));
+  const insert = db.insert(table).select(rows).onConflictDoNothing();
+  const inserted = db.$with('inserted').as(insert.returning({ deviceId: table.deviceId }));
+  return db
+    .with(inserted)
+    .select({ deviceId: devices.id, ownerId: devices.ownerId })
+    .from(devices)
+    .where(inArray(devices.id, db.select().from(inserted)))
+    .prepare(name);
 }
 
-async function insertActions(transaction, records) {
-  const values = { status: sql`'acked'`, createdAt: recordTime, ackedAt: recordTime };
-  await buildInsert(transaction, commands, values).execute({ records });
+function prepareFiringUpdate(db) {
+  const ruleId = sql`(${input.triggerSnapshot} ->> 'id')::uuid`;
+  const actions = selectClaimedRecords(sql`${input.deviceId}, ${ruleId}, ${recordTime}`);
   const firings = sql`(
-    select ${input.deviceId}, (${input.triggerSnapshot} ->> 'id')::uuid, max(${recordTime})
-    from ${input.source} group by 1, 2) as firings(device_id, rule_id, at)`;
-  await transaction
+    select device_id, rule_id, max(at) as at from (${actions}) as actions(device_id, rule_id, at)
+    group by device_id, rule_id) as firings`;
+  return db
     .update(thermoEvents)
     .set({ lastFiredAt: sql`greatest(${thermoEvents.lastFiredAt}, firings.at)` })
     .from(firings)
@@ -42,51 +50,44 @@ async function insertActions(transaction, records) {
         eq(thermoEvents.deviceId, sql`firings.device_id`),
       ),
     )
-    .execute({ records });
+    .prepare('update_firings');
 }
 
-const RECORD_TYPES = {
-  reading: { insertRecords: insertReadings, pushTypes: ['readings_added'] },
-  action: { insertRecords: insertActions, pushTypes: ['actions_added', 'config_changed'] },
-};
-
-/** Drops the records of a claim that has ended, and locks the others against removal. */
-async function groupRecordsByClaim(transaction, batches) {
-  const deviceIds = new Set(batches.map(({ deviceId }) => deviceId));
-  const claims = await transaction
-    .select({ id: devices.id, serial: devices.serial, ownerId: devices.ownerId })
-    .from(devices)
-    .where(and(inArray(devices.id, [...deviceIds]), isNotNull(devices.serial)))
-    .for('key share');
-  const claimsById = new Map(claims.map((claim) => [claim.id, { ...claim, records: [] }]));
-  for (const { serial, deviceId, records } of batches) {
-    const claim = claimsById.get(deviceId);
-    if (claim?.serial === serial)
-      claim.records.push(...records.map((record) => ({ ...record, deviceId })));
-  }
-  return [...claimsById.values()];
-}
-
-/** Stores what units send from their outboxes. */
+/** Stores what units send from their outboxes. Each step can be repeated when a batch is resent. */
 export function createRecordService({ db, bus }) {
-  async function storeBatches(batches) {
-    const claims = await runTransaction(db, async (transaction) => {
-      const lockedClaims = await groupRecordsByClaim(transaction, batches);
-      const allRecords = lockedClaims.flatMap(({ records }) => records);
-      for (const [type, { insertRecords }] of Object.entries(RECORD_TYPES)) {
-        const records = allRecords.filter((record) => record.type === type);
-        if (records.length > 0) await insertRecords(transaction, JSON.stringify(records));
-      }
-      return lockedClaims;
-    });
-    for (const { id, ownerId, records } of claims) {
-      const pushTypes = new Set(records.flatMap(({ type }) => RECORD_TYPES[type].pushTypes));
-      for (const type of pushTypes) bus.pushToAccount(ownerId, { type, deviceId: id });
-    }
+  const actionValues = { status: sql`'acked'`, createdAt: recordTime, ackedAt: recordTime };
+  const readingInsert = prepareInsert(db, 'insert_readings', readings, { at: recordTime });
+  const actionInsert = prepareInsert(db, 'insert_actions', commands, actionValues);
+  const firingUpdate = prepareFiringUpdate(db);
+
+  function pushChange(type, changedDevices) {
+    for (const { deviceId, ownerId } of changedDevices)
+      bus.pushToAccount(ownerId, { type, deviceId });
   }
+
+  const storeFunctions = {
+    async reading(records) {
+      pushChange('readings_added', await readingInsert.execute({ records }));
+    },
+
+    async action(records) {
+      await firingUpdate.execute({ records });
+      const changedDevices = await actionInsert.execute({ records });
+      pushChange('actions_added', changedDevices);
+      pushChange('config_changed', changedDevices);
+    },
+  };
 
   return {
     /** Takes `{serial, deviceId, records}` with valid records, and resolves after the commit. */
-    storeBatch: createBatcher(storeBatches),
+    storeBatch: createBatcher(async (batches) => {
+      const rowsByType = { reading: [], action: [] };
+      for (const { serial, deviceId, records } of batches) {
+        for (const record of records) rowsByType[record.type].push({ serial, deviceId, ...record });
+      }
+      for (const [type, rows] of Object.entries(rowsByType)) {
+        if (rows.length > 0) await storeFunctions[type](JSON.stringify(rows));
+      }
+    }),
   };
 }

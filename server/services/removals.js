@@ -36,7 +36,7 @@ export function createRemovalService({ db, bus, config }) {
         .limit(DELETE_CHUNK_SIZE);
       const deletion = db
         .delete(readings)
-        .where(and(eq(readings.deviceId, id), inArray(readings.at, chunk)));
+        .where(and(eq(readings.deviceId, id), sql`${readings.at} = any(array${chunk})`));
       while ((await deletion.execute()).rowCount === DELETE_CHUNK_SIZE);
       await db.delete(devices).where(eq(devices.id, id));
     }

@@ -56,7 +56,8 @@ function buildCommandUpdate(db, updatedUnits) {
     .where(
       and(
         eq(commands.id, acks.id),
-        eq(commands.deviceId, devices.id),
+        // Not `=`, which would let the planner read all of the device's commands by their index.
+        sql`${commands.deviceId} is not distinct from ${devices.id}`,
         ne(commands.status, 'failed'),
         isNull(commands.ackedAt),
       ),

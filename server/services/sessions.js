@@ -10,7 +10,6 @@ export const REFRESH_LIFETIME_MS = 90 * 86_400_000;
 
 function prepareAccessQuery(db) {
   const requests = defineInputTable('requests', {
-    index: 'int',
     accessHash: 'text',
     deviceId: 'uuid',
   });
@@ -33,7 +32,7 @@ export function createSessionService({ db, bus, clock }) {
   const accessQuery = prepareAccessQuery(db);
 
   const findAccess = createBatcher(async (items) => {
-    const requests = JSON.stringify(items.map((item, index) => ({ ...item, index })));
+    const requests = JSON.stringify(items);
     const results = [];
     for (const row of await accessQuery.execute({ requests })) results[row.index] = row;
     return results;

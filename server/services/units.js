@@ -1,11 +1,16 @@
 import { randomBytes, randomInt } from 'node:crypto';
-import { inArray } from 'drizzle-orm';
-import { createBatcher } from '../db/batch.js';
+import { createBatcher, matchAny } from '../db/batch.js';
 import { units } from '../db/schema.js';
 import { generateToken, hashPassword, hashToken } from './secrets.js';
 
 /** The identity of units. */
 export function createUnitService({ db }) {
+  const hashQuery = db
+    .select({ serial: units.serial, secretHash: units.secretHash })
+    .from(units)
+    .where(matchAny(units.serial, 'serials'))
+    .prepare('find_secret_hashes');
+
   return {
     /** Registers a unit. Only hashes are stored, so its credentials cannot be shown again. */
     async provisionUnit({
@@ -20,15 +25,7 @@ export function createUnitService({ db }) {
 
     /** Takes `{serial, secret}`. */
     verifySecret: createBatcher(async (credentials) => {
-      const rows = await db
-        .select({ serial: units.serial, secretHash: units.secretHash })
-        .from(units)
-        .where(
-          inArray(
-            units.serial,
-            credentials.map(({ serial }) => serial),
-          ),
-        );
+      const rows = await hashQuery.execute({ serials: credentials.map(({ serial }) => serial) });
       const hashesBySerial = new Map(rows.map((row) => [row.serial, row.secretHash]));
       return credentials.map(
         ({ serial, secret }) => hashesBySerial.get(serial) === hashToken(secret),
