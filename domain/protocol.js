@@ -9,6 +9,17 @@ export const KEEPALIVE_S = 15;
 export const MAX_MESSAGE_BYTES = 64 * 1024;
 export const MAX_BATCH_RECORD_COUNT = 100;
 
+/** The `state` of a unit that has not reported yet. */
+export const INITIAL_STATE = {
+  configVersion: 0,
+  motorState: 'stopped',
+  positionPct: 0,
+  targetPct: null,
+  tempC: null,
+  warnings: [],
+  armedEventIds: [],
+};
+
 export const getUplinkTopic = (serial) => `units/${serial}/uplink`;
 export const getDownlinkTopic = (serial) => `units/${serial}/downlink`;
 

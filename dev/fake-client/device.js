@@ -1,3 +1,4 @@
+import { INITIAL_STATE } from '@pushrod/domain/protocol';
 import { RANGE_DURATIONS_MS, summarizeReadings } from '@pushrod/domain/readings';
 import { parseInput, thresholdSchema } from '@pushrod/domain/schemas';
 import { countFirings } from '@pushrod/domain/thermostat';
@@ -5,21 +6,10 @@ import { createFakeCommands } from './commands.js';
 import { createFakeConfig } from './config.js';
 import { createId, formatTime } from './records.js';
 
-const INITIAL_STATE = {
-  configVersion: 0,
-  motorState: 'stopped',
-  positionPct: 0,
-  targetPct: null,
-  tempC: null,
-  warnings: [],
-  armedEventIds: [],
-  reportedAt: null,
-};
-
 /** The records that the server stores for one claim on `unit`. */
 export function createFakeDevice({ unit, ownerId, name, timeZone, clock, publishMessage }) {
   const deviceId = createId();
-  const state = { ...INITIAL_STATE };
+  const state = { ...{ ...INITIAL_STATE, reportedAt: null } };
   const readings = [];
   const commands = createFakeCommands({ deviceId, unit, clock, publishMessage });
   const onChange = unit.synchronizeConfig;

@@ -1,3 +1,4 @@
+import { INITIAL_STATE } from '@pushrod/domain/protocol';
 import { relations, sql } from 'drizzle-orm';
 import {
   bigint,
@@ -14,16 +15,6 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-
-const INITIAL_STATE = {
-  configVersion: 0,
-  motorState: 'stopped',
-  positionPct: 0,
-  targetPct: null,
-  tempC: null,
-  warnings: [],
-  armedEventIds: [],
-};
 
 const defineId = () => uuid().primaryKey().defaultRandom();
 const defineTime = () => timestamp({ withTimezone: true, precision: 3 });

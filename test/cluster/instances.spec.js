@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { findFreePort } from '../../dev/network.js';
+import { createSimulatedUnit } from '../../dev/simulation/simulatedUnit.js';
+import { startTcpProxy } from '../faults/support/tcpProxy.js';
 import { RISE_EVENT } from '../server/fixtures.js';
 import { claimUnit, openUpdates, sendRequest, signUp } from '../support/account.js';
 import { createTestDatabase } from '../support/database.js';
@@ -89,4 +91,45 @@ test('a move that was held by a Redis outage does not reach the next connection'
     unit.messages.filter(({ type }) => type === 'command'),
     [],
   );
+});
+
+test('an agent whose instance is killed reconnects to the other, and nothing is lost', async (context) => {
+  const { account, appInstance, credentials, path, unitInstance } = await setUpCluster(context);
+  const backend = { host: '127.0.0.1', port: unitInstance.port };
+  const loadBalancer = await startTcpProxy(backend);
+  const unit = createSimulatedUnit({
+    ...credentials,
+    brokerUrl: `ws://127.0.0.1:${loadBalancer.port}/mqtt`,
+  });
+  context.after(unit.close);
+  context.after(loadBalancer.close);
+  const getAgentState = () => unit.getStatus().agentState;
+  await account.post(`${path}/thermo-events`, RISE_EVENT);
+  await waitUntil(
+    async () =>
+      getAgentState().armedEventIds.length === 1 && (await account.get(`${path}/readings`)).minC,
+  );
+
+  await unitInstance.stop('SIGKILL');
+  const fallEvent = await account.post(`${path}/thermo-events`, {
+    ...RISE_EVENT,
+    direction: 'fall',
+    thresholdC: 5,
+  });
+  unit.setTemperature(29);
+  await waitUntil(() => getAgentState().targetPct === 80);
+  backend.port = appInstance.port;
+
+  await waitUntil(async () => (await account.get(`${path}/commands`)).length > 0, 30_000);
+  const stop = await account.post(`${path}/commands`, { kind: 'stop' });
+  await waitUntil(async () => (await account.get(`/commands/${stop.id}`)).status === 'acked');
+  assert.deepEqual(
+    (await account.get(`${path}/commands`)).map(({ triggerType }) => triggerType),
+    ['manual', 'thermostat'],
+  );
+  assert.deepEqual(
+    (await account.get(`${path}/readings`)).points.map(({ tempC }) => tempC),
+    [20, 29],
+  );
+  assert.deepEqual(getAgentState().armedEventIds, [fallEvent.id]);
 });

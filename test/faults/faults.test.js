@@ -1,4 +1,3 @@
-// A long run: FAULT_COUNT=200 FAULT_SEED=7 node --test test/faults/faults.test.js
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import http from 'node:http';
@@ -60,10 +59,10 @@ describe('the server and the agent as processes', { concurrency: true }, () => {
 
   test('a move held 15 s in transit ends as timeout and never turns the motor', async (t) => {
     const stack = await startStack(t);
-    stack.link.hold('server');
+    stack.link.pauseTraffic('server');
     const command = await stack.sendCommand('extend');
     await sleep(15_000);
-    stack.link.restore();
+    stack.link.resumeTraffic();
 
     const { reason } = await waitForLogEntry(stack, ({ commandId }) => commandId === command.id);
     assert.equal(reason, 'expired');
@@ -76,14 +75,14 @@ describe('the server and the agent as processes', { concurrency: true }, () => {
     const stack = await startStack(t);
     const waitForFiring = () =>
       waitForLogEntry(stack, ({ outputName, isOn }) => outputName === 'retract' && isOn);
-    stack.link.cut();
+    stack.link.dropConnections();
     await waitForFiring();
     await QUICK_FAULTS.killAgent(stack);
     await waitForFiring();
     await waitForFiring();
     assert.deepEqual(await stack.account.get(`${stack.devicePath}/commands`), []);
 
-    stack.link.restore();
+    stack.link.resumeTraffic();
     assert.ok((await assertInvariants(stack)).firingCount >= 3);
   });
 
@@ -91,12 +90,12 @@ describe('the server and the agent as processes', { concurrency: true }, () => {
     const stack = await startStack(t);
     const startTime = Date.now();
     stack.link.abandonConnections();
-    stack.link.hold('client');
+    stack.link.pauseTraffic('client');
     await waitForLogEntry(stack, ({ backoffMs }) => backoffMs);
     await waitForRecovery(async () => !(await stack.getDevice()).online);
     assert.ok(Date.now() - startTime <= 30_000);
 
-    stack.link.restore();
+    stack.link.resumeTraffic();
     await assertInvariants(stack);
   });
 
@@ -105,7 +104,7 @@ describe('the server and the agent as processes', { concurrency: true }, () => {
     const { request, session } = stack.account;
     const refreshSession = () =>
       request('POST', '/auth/refresh', { refreshToken: session.refreshToken });
-    stack.databaseProxy.cut();
+    stack.databaseProxy.dropConnections();
     await waitForLogEntry(stack, ({ reason }) => /Server unavailable/.test(reason));
     const responses = await Promise.all([
       request('GET', '/health'),
@@ -118,7 +117,7 @@ describe('the server and the agent as processes', { concurrency: true }, () => {
       [503, 503, 503, 503],
     );
 
-    stack.databaseProxy.restore();
+    stack.databaseProxy.resumeTraffic();
     await waitForLogEntry(stack, ({ msg }) => msg === 'Stored configuration');
     assert.equal((await stack.waitForCommandEnd(await stack.sendCommand('stop'))).status, 'acked');
     assert.equal((await assertInvariants(stack)).startedMoveCount, 0);

@@ -4,15 +4,15 @@ import { COMMAND_TIMEOUT_MS } from '@pushrod/domain/limits';
 const PAST_DEADLINE_MS = COMMAND_TIMEOUT_MS + 2000;
 
 async function holdTraffic(proxy, side, durationMs) {
-  proxy.hold(side);
+  proxy.pauseTraffic(side);
   await sleep(durationMs);
-  proxy.restore();
+  proxy.resumeTraffic();
 }
 
 async function cutTraffic(proxy, durationMs) {
-  proxy.cut();
+  proxy.dropConnections();
   await sleep(durationMs);
-  proxy.restore();
+  proxy.resumeTraffic();
 }
 
 async function restartServer(stack, signal) {

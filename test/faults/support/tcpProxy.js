@@ -8,8 +8,8 @@ import net from 'node:net';
 export async function startTcpProxy(target) {
   const connections = new Set();
   const sockets = new Set();
-  let heldSide = null;
-  let isCut = false;
+  let pausedSide = null;
+  let isDropping = false;
 
   function forwardSide(connection, side, otherSide) {
     const socket = connection[side];
@@ -22,11 +22,11 @@ export async function startTcpProxy(target) {
       sockets.delete(socket);
       if (connections.delete(connection)) otherSocket.destroySoon();
     });
-    if (side === heldSide) socket.pause();
+    if (side === pausedSide) socket.pause();
   }
 
   const proxyServer = net.createServer((client) => {
-    if (isCut) return client.destroy();
+    if (isDropping) return client.destroy();
     const connection = { client, server: net.connect(target) };
     connections.add(connection);
     forwardSide(connection, 'client', 'server');
@@ -35,36 +35,36 @@ export async function startTcpProxy(target) {
   await once(proxyServer.listen(0, '127.0.0.1'), 'listening');
 
   /** Drops every connection, and new ones too. */
-  function cut() {
-    isCut = true;
+  function dropConnections() {
+    isDropping = true;
     for (const socket of sockets) socket.destroy();
   }
 
   return {
     port: proxyServer.address().port,
-    cut,
+    dropConnections,
 
     /** Keeps what `side` sends in transit. */
-    hold(side) {
-      heldSide = side;
+    pauseTraffic(side) {
+      pausedSide = side;
       for (const connection of connections) connection[side].pause();
     },
 
-    /** Ends a `cut` or a `hold`. */
-    restore() {
-      isCut = false;
-      heldSide = null;
+    /** Undoes `dropConnections` and `pauseTraffic`. */
+    resumeTraffic() {
+      isDropping = false;
+      pausedSide = null;
       for (const socket of sockets) socket.resume();
     },
 
-    /** Silences the current connections for good. Only `closedSide`, if given, is told. */
+    /** Makes the current connections half-open. Only the socket of `closedSide`, if given, closes. */
     abandonConnections(closedSide) {
       for (const connection of connections) connection[closedSide]?.destroy();
       connections.clear();
     },
 
     close() {
-      cut();
+      dropConnections();
       proxyServer.close();
     },
   };
