@@ -9,7 +9,7 @@ import { createId, formatTime } from './records.js';
 /** The records that the server stores for one claim on `unit`. */
 export function createFakeDevice({ unit, ownerId, name, timeZone, clock, publishMessage }) {
   const deviceId = createId();
-  const state = { ...{ ...INITIAL_STATE, reportedAt: null } };
+  const state = { ...INITIAL_STATE, reportedAt: null };
   const readings = [];
   const commands = createFakeCommands({ deviceId, unit, clock, publishMessage });
   const onChange = unit.synchronizeConfig;
