@@ -1,31 +1,16 @@
 import { ApiError } from '@pushrod/domain/errors';
 import { DEFAULT_SETTINGS, MAX_RULE_COUNT } from '@pushrod/domain/limits';
+import { requireRecord, RULE_TYPES } from '@pushrod/domain/records';
 import {
   parseInput,
   settingsSchema,
   thermoEventSchema,
   timerSchema,
 } from '@pushrod/domain/schemas';
-import { findDuplicateEvent, isPastThreshold } from '@pushrod/domain/thermostat';
-import { findDuplicateTimer } from '@pushrod/domain/timers';
-import { createId, requireRecord } from './records.js';
+import { isPastThreshold } from '@pushrod/domain/thermostat';
+import { createId } from './records.js';
 
-const RULE_TYPES = {
-  events: {
-    schema: thermoEventSchema,
-    findDuplicate: findDuplicateEvent,
-    duplicateCode: 'duplicate_threshold',
-    limitCode: 'event_limit',
-    compareRules: (a, b) => b.thresholdC - a.thresholdC,
-  },
-  timers: {
-    schema: timerSchema,
-    findDuplicate: findDuplicateTimer,
-    duplicateCode: 'duplicate_timer',
-    limitCode: 'timer_limit',
-    compareRules: (a, b) => a.time.localeCompare(b.time),
-  },
-};
+const RULE_SCHEMAS = { events: thermoEventSchema, timers: timerSchema };
 
 /** A fake device's settings and rules. `state` is what its unit reported last. */
 export function createFakeConfig({ deviceId, name, timeZone, state, clock, onChange }) {
@@ -77,13 +62,13 @@ export function createFakeConfig({ deviceId, name, timeZone, state, clock, onCha
     }),
 
     saveRule(ruleType, { id, version, ...input }) {
-      const { schema, findDuplicate, duplicateCode, limitCode } = RULE_TYPES[ruleType];
-      const fields = parseInput(schema, input);
+      const { findDuplicate, duplicateErrorCode, limitErrorCode } = RULE_TYPES[ruleType];
+      const fields = parseInput(RULE_SCHEMAS[ruleType], input);
       const rule = id
         ? requireRecord(findRule(ruleType, id), version)
         : { id: createId(), version: 0 };
-      if (findDuplicate({ id, ...fields }, rules[ruleType])) throw new ApiError(duplicateCode);
-      if (!id && rules[ruleType].length === MAX_RULE_COUNT) throw new ApiError(limitCode);
+      if (findDuplicate({ id, ...fields }, rules[ruleType])) throw new ApiError(duplicateErrorCode);
+      if (!id && rules[ruleType].length === MAX_RULE_COUNT) throw new ApiError(limitErrorCode);
       if (!id) rules[ruleType].push(rule);
       return commitRecord(rule, { ...fields, startsArmed: !isPastThreshold(fields, state.tempC) });
     },

@@ -1,7 +1,8 @@
 import { ApiError } from '@pushrod/domain/errors';
+import { requireRecord } from '@pushrod/domain/records';
 import { claimSchema, parseInput, userSchema } from '@pushrod/domain/schemas';
 import { createFakeDevice } from './device.js';
-import { createId, formatTime, requireRecord } from './records.js';
+import { createId, formatTime } from './records.js';
 import { createFakeUnit } from './unit.js';
 
 /** The client's methods that take a device id first, which the fake device implements. */

@@ -3,7 +3,7 @@ import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { createInitialState } from '@pushrod/device-agent/controller/state';
 import { openStorage } from '@pushrod/device-agent/storage';
-import { recordSchema } from '@pushrod/domain/protocol';
+import { INITIAL_STATE, recordSchema } from '@pushrod/domain/protocol';
 import { TIME_ZONES } from '@pushrod/domain/timers';
 import { CLAIMED_UNITS, SPARE_UNIT, TEST_LOGIN } from './data.js';
 import { computeTemperature, generateHistory } from './history.js';
@@ -25,13 +25,10 @@ async function storeLastReport(services, { device, unit, time }) {
     firmware: '1.0.0',
     lastSeen: new Date(time),
     state: {
+      ...INITIAL_STATE,
       configVersion,
-      motorState: 'stopped',
       positionPct: unit.positionPct,
-      targetPct: null,
       tempC: computeTemperature(unit.climate, time),
-      warnings: [],
-      armedEventIds: [],
     },
   });
 }

@@ -1,10 +1,10 @@
 import { ApiError } from '@pushrod/domain/errors';
+import { requireRecord } from '@pushrod/domain/records';
 import { and, eq, gt } from 'drizzle-orm';
 import { runTransaction } from '../db/connection.js';
 import { users } from '../db/schema.js';
 import { generateToken, hashPassword, hashToken, verifyPassword } from './secrets.js';
 import { serializeUser } from './serializers.js';
-import { requireVersion } from './versions.js';
 
 const RESET_LIFETIME_MS = 86_400_000;
 
@@ -64,7 +64,7 @@ export function createAccountService({ db, bus, clock, rateLimits, removals, ses
     getProfile: async (userId) => serializeUser(await getUser(userId)),
 
     async updateProfile(userId, { tempUnit, version }) {
-      requireVersion(await getUser(userId), version);
+      requireRecord(await getUser(userId), version);
       const [user] = await db
         .update(users)
         .set({ tempUnit, version: version + 1 })

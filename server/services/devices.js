@@ -1,10 +1,10 @@
 import { ApiError } from '@pushrod/domain/errors';
 import { DEFAULT_SETTINGS } from '@pushrod/domain/limits';
+import { requireRecord } from '@pushrod/domain/records';
 import { eq } from 'drizzle-orm';
 import { devices, units, users } from '../db/schema.js';
 import { verifyPassword } from './secrets.js';
 import { serializeDevice, serializeSettings } from './serializers.js';
-import { requireVersion } from './versions.js';
 
 export function createDeviceService({ db, config, rateLimits }) {
   async function findDevices(condition) {
@@ -62,7 +62,7 @@ export function createDeviceService({ db, config, rateLimits }) {
 
     async updateSettings(device, { version, ...settings }) {
       const unit = await config.editConfig(device, async (transaction, lockedUnit) => {
-        requireVersion(lockedUnit.device, version);
+        requireRecord(lockedUnit.device, version);
         await transaction
           .update(devices)
           .set({ ...settings, version: version + 1, firstConfigVersion: lockedUnit.configVersion })

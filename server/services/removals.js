@@ -1,7 +1,8 @@
+import { requireRecord } from '@pushrod/domain/records';
 import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import { runTransaction } from '../db/connection.js';
 import { devices, readings, units } from '../db/schema.js';
-import { nextConfigVersion, requireVersion } from './versions.js';
+import { nextConfigVersion } from './versions.js';
 
 const DELETE_CHUNK_SIZE = 50_000;
 
@@ -52,7 +53,7 @@ export function createRemovalService({ db, bus, config }) {
   async function removeMatchingDevice(condition, version) {
     const claim = await runTransaction(db, async (transaction) => {
       const [device] = await detachDevices(transaction, condition);
-      return requireVersion(device, version);
+      return requireRecord(device, version);
     });
     await completeRemoval([claim]);
   }

@@ -1,20 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@pushrod/domain/errors';
 import { MAX_RULE_COUNT } from '@pushrod/domain/limits';
-import { findDuplicateEvent, isPastThreshold } from '@pushrod/domain/thermostat';
-import { findDuplicateTimer } from '@pushrod/domain/timers';
+import { requireRecord, RULE_TYPES } from '@pushrod/domain/records';
+import { isPastThreshold } from '@pushrod/domain/thermostat';
 import { eq } from 'drizzle-orm';
 import { thermoEvents, timers } from '../db/schema.js';
 import { serializeThermoEvent, serializeTimer } from './serializers.js';
-import { requireVersion } from './versions.js';
 
 export const THERMO_EVENT_TYPE = {
   table: thermoEvents,
   relationName: 'events',
-  limitErrorCode: 'event_limit',
-  duplicateErrorCode: 'duplicate_threshold',
-  findDuplicate: findDuplicateEvent,
-  compareRules: (a, b) => b.thresholdC - a.thresholdC || b.direction.localeCompare(a.direction),
+  ...RULE_TYPES.events,
   // A temperature that is past the threshold at the save has not crossed it.
   deriveColumns: (event, { unit }) => ({ startsArmed: !isPastThreshold(event, unit.state.tempC) }),
   serializeRule: serializeThermoEvent,
@@ -23,10 +19,7 @@ export const THERMO_EVENT_TYPE = {
 export const TIMER_TYPE = {
   table: timers,
   relationName: 'timers',
-  limitErrorCode: 'timer_limit',
-  duplicateErrorCode: 'duplicate_timer',
-  findDuplicate: findDuplicateTimer,
-  compareRules: (a, b) => a.time.localeCompare(b.time) || a.days - b.days,
+  ...RULE_TYPES.timers,
   deriveColumns: (timer, { clock }) => ({ savedAt: new Date(clock.now()) }),
   serializeRule: serializeTimer,
 };
@@ -72,7 +65,7 @@ export function createRuleService({ clock, config }, ruleType) {
 
     updateRule: (device, id, { version, ...fields }) =>
       saveRule(device, id, async (transaction, unit) => {
-        const storedRule = requireVersion(findRule(unit, id), version);
+        const storedRule = requireRecord(findRule(unit, id), version);
         // Saving a rule unchanged must not re-arm it.
         const isChanged = Object.keys(fields).some((key) => fields[key] !== storedRule[key]);
         const changes = isChanged ? buildRow({ ...fields, id }, unit) : {};
@@ -84,7 +77,7 @@ export function createRuleService({ clock, config }, ruleType) {
 
     deleteRule: (device, id, version) =>
       config.editConfig(device, async (transaction, unit) => {
-        requireVersion(findRule(unit, id), version);
+        requireRecord(findRule(unit, id), version);
         await transaction.delete(table).where(eq(table.id, id));
       }),
   };

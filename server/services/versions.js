@@ -1,4 +1,3 @@
-import { ApiError } from '@pushrod/domain/errors';
 import { sql } from 'drizzle-orm';
 import { units } from '../db/schema.js';
 
@@ -10,10 +9,3 @@ export const nextConfigVersion = {
   configVersion: sql`${units.configVersion} + 1`,
   revision: nextRevision,
 };
-
-/** A request without a `version` applies to whichever version is stored. */
-export function requireVersion(record, version) {
-  if (!record) throw new ApiError('not_found');
-  if (version !== undefined && version !== record.version) throw new ApiError('stale_version');
-  return record;
-}

@@ -2,6 +2,7 @@ import {
   downlinkSchema,
   getDownlinkTopic,
   getUplinkTopic,
+  INITIAL_STATE,
   KEEPALIVE_S,
   PROTOCOL_VERSION,
 } from '@pushrod/domain/protocol';
@@ -13,15 +14,7 @@ export const HANDSHAKE = {
   protocolVersion: PROTOCOL_VERSION,
   firmware: '9.9.9',
 };
-export const IDLE_STATE = {
-  configVersion: 0,
-  motorState: 'stopped',
-  positionPct: 0,
-  targetPct: null,
-  tempC: 20,
-  warnings: [],
-  armedEventIds: [],
-};
+export const IDLE_STATE = { ...INITIAL_STATE, tempC: 20 };
 
 export function connectMqtt(brokerUrl, { serial, secret }, options) {
   const credentials = { clientId: serial, username: serial, password: secret };
