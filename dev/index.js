@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
-import { createLogger } from '@pushrod/server/logger.js';
+import { createLogger, unwrapError } from '@pushrod/server/logger.js';
 import { createServer } from '@pushrod/server/server.js';
 import { Router } from 'express';
 import { createProxyMiddleware } from 'http-proxy-middleware';
@@ -102,5 +102,5 @@ try {
   });
   printInstructions(url, lanAddress && `exp://${lanAddress}:${metroPort}`);
 } catch (error) {
-  await shutDown((error.cause ?? error).message);
+  await shutDown(unwrapError(error).message);
 }

@@ -1,6 +1,6 @@
 import { normalizeEmail, normalizeIdentifier } from '@pushrod/domain/input';
 import { InvalidArgumentError, program } from 'commander';
-import { createLogger } from './logger.js';
+import { createLogger, unwrapError } from './logger.js';
 import { openServices } from './services/index.js';
 import { readSettings } from './settings.js';
 
@@ -51,7 +51,7 @@ program
 try {
   await program.parseAsync();
 } catch (error) {
-  console.error((error.cause ?? error).message);
+  console.error(unwrapError(error).message);
   process.exitCode = 1;
 } finally {
   await services?.close();

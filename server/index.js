@@ -1,10 +1,11 @@
+import { unwrapError } from './logger.js';
 import { createServer } from './server.js';
 import { readSettings } from './settings.js';
 import { createStaticWebClient } from './webClient.js';
 
 const server = await createServer({ ...readSettings(), webClient: createStaticWebClient() }).catch(
   (error) => {
-    console.error((error.cause ?? error).message);
+    console.error(unwrapError(error).message);
     process.exit(1);
   },
 );

@@ -1,8 +1,11 @@
 import pino from 'pino';
 
-/** An allowlist. A Drizzle error's message lists the SQL parameters; its cause's does not. */
+/** A Drizzle error's message lists the SQL parameters; its cause's does not. */
+export const unwrapError = (error) => error.cause ?? error;
+
+/** An allowlist of the fields that hold no secret. */
 function serializeError(error) {
-  const { code, message, stack } = error.cause ?? error;
+  const { code, message, stack } = unwrapError(error);
   return { code, message, stack };
 }
 

@@ -1,5 +1,6 @@
 import { getDownlinkTopic, MAX_MESSAGE_BYTES } from '@pushrod/domain/protocol';
 import { WebSocketServer } from 'ws';
+import { unwrapError } from '../logger.js';
 import { createBroker } from './broker.js';
 import { createQuota } from './quota.js';
 import { createUnitSession } from './session.js';
@@ -31,7 +32,7 @@ export async function createUnitGateway(services) {
   }
 
   function logClientError(client, error) {
-    const reason = (error.cause ?? error).message;
+    const reason = unwrapError(error).message;
     logger.info({ serial: client.id, reason }, 'Closed a unit connection');
   }
 

@@ -49,7 +49,7 @@ export function createUnitSession(services, { serial, connectionId, sendMessage 
       hasHandshake = true;
       const device = await storeCurrentReport({ firmware });
       const hasRecentStop = Date.parse(device?.lastStopAt) > clock.now() - COMMAND_TIMEOUT_MS;
-      if (hasRecentStop) await commands.deliverPendingStops(serial);
+      if (hasRecentStop) await commands.deliverPendingStops(device.id);
       await config.sendConfig(serial);
     },
 

@@ -113,8 +113,6 @@ export function createApiRouter(services) {
         ? parseInput(body, request.body)
         : query && parseInput(query, request.query);
       const result = await handle({ userId, device, recordId, input, request });
-      // Stamped again, so that a move issued after a Stop's response is never dated before the Stop.
-      response.setHeader('X-Server-Time', services.clock.now());
       response.setHeader('Cache-Control', 'no-store');
       response.status(status ?? DEFAULT_STATUSES[method]);
       if (method === 'delete') response.end();

@@ -68,7 +68,7 @@ export function createCommandService({ db, bus, clock }) {
     bus.sendToUnit(connectionId, { type: 'command', id, sequence, kind, targetPct, deadline });
   }
 
-  async function deliverPendingStops(serial, condition) {
+  async function deliverPendingStops(deviceId, condition) {
     const rows = await db
       .select({ command: selectAsJson(commands), connectionId: units.connectionId })
       .from(commands)
@@ -76,7 +76,7 @@ export function createCommandService({ db, bus, clock }) {
       .innerJoin(units, eq(units.serial, devices.serial))
       .where(
         and(
-          eq(devices.serial, serial),
+          eq(devices.id, deviceId),
           eq(commands.kind, 'stop'),
           condition,
           eq(commands.status, 'sent'),
@@ -93,21 +93,24 @@ export function createCommandService({ db, bus, clock }) {
     return row;
   }
 
-  async function dispatchStop(request, device) {
+  async function dispatchStop(request) {
     const hasRequestId = eq(commands.id, request.id);
     // A repeated request is not a new Stop, so it supersedes nothing.
     await db
       .update(devices)
       .set({ lastStopAt: sql`greatest(${devices.lastStopAt}, ${request.createdAt})` })
       .where(
-        and(eq(devices.id, device.id), notExists(db.select().from(commands).where(hasRequestId))),
+        and(
+          eq(devices.id, request.deviceId),
+          notExists(db.select().from(commands).where(hasRequestId)),
+        ),
       );
     const row = await dispatchCommand(request);
     if (!row) return row;
 
     // The unit may have connected during the insert, too early for its handshake to find the Stop.
     const hasNewConnection = ne(units.connectionId, row.connectionId ?? '');
-    await deliverPendingStops(device.serial, and(hasRequestId, hasNewConnection));
+    await deliverPendingStops(request.deviceId, and(hasRequestId, hasNewConnection));
     return row;
   }
 
@@ -132,9 +135,7 @@ export function createCommandService({ db, bus, clock }) {
         issuedAt: new Date(issueTime),
         deadline: new Date(issueTime + COMMAND_TIMEOUT_MS),
       };
-      const row = await (kind === 'stop'
-        ? dispatchStop(request, device)
-        : dispatchCommand(request));
+      const row = await (kind === 'stop' ? dispatchStop(request) : dispatchCommand(request));
       if (!row) return getStoredCommand(request);
 
       // Aedes writes in the next turn of the event loop, and its write is the urgent one.

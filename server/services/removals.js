@@ -27,9 +27,8 @@ async function detachDevices(transaction, condition) {
 
 export function createRemovalService({ db, bus, config }) {
   /** In chunks, since years of readings would outlast the statement timeout. */
-  async function deleteDetachedDevices() {
-    const isDetached = isNull(devices.serial);
-    for (const { id } of await db.select().from(devices).where(isDetached)) {
+  async function deleteDevices(detachedDevices) {
+    for (const { id } of detachedDevices) {
       const chunk = db
         .select({ at: readings.at })
         .from(readings)
@@ -43,11 +42,16 @@ export function createRemovalService({ db, bus, config }) {
     }
   }
 
+  /** Finishes the removals that a crash or an outage interrupted. */
+  async function deleteDetachedDevices() {
+    await deleteDevices(await db.select().from(devices).where(isNull(devices.serial)));
+  }
+
   async function completeRemoval(claims) {
     for (const { id, ownerId } of claims)
       bus.pushToAccount(ownerId, { type: 'device_removed', deviceId: id });
     await Promise.all(claims.map(({ serial }) => config.sendConfig(serial)));
-    await deleteDetachedDevices();
+    await deleteDevices(claims);
   }
 
   async function removeMatchingDevice(condition, version) {
