@@ -6,9 +6,13 @@ import { createUnitGateway } from './mqtt/gateway.js';
 import { createUpdateServer } from './routes/updates.js';
 import { openServices } from './services/index.js';
 
-// Room for a whole fleet that reconnects at once.
+// Sized for a whole fleet that reconnects at once.
 const LISTEN_BACKLOG = 4096;
 const DRAIN_TIMEOUT_MS = 3000;
+const COMMAND_EXPIRY_INTERVAL_MS = 250;
+const RECONCILE_INTERVAL_MS = 5000;
+const SOCKET_CHECK_INTERVAL_MS = 25_000;
+const CLEANUP_INTERVAL_MS = 600_000;
 const SYSTEM_CLOCK = { now: Date.now, setTimeout, clearTimeout };
 
 function refuseUpgrade(request, socket) {
@@ -46,11 +50,11 @@ export async function createServer({
   });
 
   const stopFunctions = [
-    startJob(services, 250, services.commands.expireCommands),
-    startJob(services, 5000, gateway.reconcileUnits),
-    startJob(services, 25_000, updates.checkSockets),
-    startJob(services, 600_000, services.sessions.deleteExpiredTokens),
-    startJob(services, 600_000, services.removals.deleteDetachedDevices),
+    startJob(services, COMMAND_EXPIRY_INTERVAL_MS, services.commands.expireCommands),
+    startJob(services, RECONCILE_INTERVAL_MS, gateway.reconcileUnits),
+    startJob(services, SOCKET_CHECK_INTERVAL_MS, updates.checkSockets),
+    startJob(services, CLEANUP_INTERVAL_MS, services.sessions.deleteExpiredTokens),
+    startJob(services, CLEANUP_INTERVAL_MS, services.removals.deleteDetachedDevices),
   ];
 
   async function close() {

@@ -2,7 +2,7 @@ import { DEFAULT_SETTINGS } from '@pushrod/domain/limits';
 
 /**
  * A linear actuator with limit switches. `outputs` is the controller's driver; `getPosition()` is
- * the true position, whatever the controller believes. Like the kernel, it ends a run by itself.
+ * the true position, independent of the tracked one. Like the kernel, it ends a run by itself.
  */
 export function createSimulatedActuator({
   clock,

@@ -96,7 +96,7 @@ export function createSimulatedUnit({
       isIgnoringCommands = value;
     },
 
-    /** The physical state, and as `agentState` what the agent believes (null without power). */
+    /** The physical state, and as `agentState` the agent's tracked state (null without power). */
     getStatus: () => ({
       positionPct: actuator.getPosition(),
       activeOutput: actuator.getActiveOutput(),

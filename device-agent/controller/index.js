@@ -39,11 +39,11 @@ export function createController({
   const { lastRecordTime } = state.recorder;
   const time = createTimeSource({ clock, hasRealTimeClock, lastRecordTime });
   const recorder = createRecorder({ state, time, storage, createId, saveState });
-  const motor = createMotor({ state, time, outputs, schedule, saveState });
-  const scheduler = createScheduler({ state, time, motor, schedule, runRule });
+  const motor = createMotor({ state, time, outputs, scheduleTransaction, saveState });
+  const scheduler = createScheduler({ state, time, motor, scheduleTransaction, runRule });
   const thermostat = createThermostat({ state, time, recorder, onFire: fireEvent });
   const commandHandler = createCommandHandler({ time, motor, scheduler });
-  const reportChanges = createReporter({ getState, schedule, onStateChange });
+  const reportChanges = createReporter({ getState, scheduleTransaction, onStateChange });
 
   function getState() {
     const warnings = [
@@ -76,7 +76,7 @@ export function createController({
   }
 
   /** Runs a transaction after `delayMs`. Returns a function that cancels it. */
-  function schedule(changeState, delayMs) {
+  function scheduleTransaction(changeState, delayMs) {
     const timeout = clock.setTimeout(
       () => {
         timeouts.delete(timeout);
@@ -105,7 +105,7 @@ export function createController({
     const sensorTempC = await sensor.readTemperature();
     if (isClosed) return;
     runTransaction(() => thermostat.processSample(sensorTempC));
-    schedule(takeSample, nextSampleUptime - time.getUptime());
+    scheduleTransaction(takeSample, nextSampleUptime - time.getUptime());
   }
 
   function changeClaim(deviceId) {
@@ -131,7 +131,7 @@ export function createController({
 
   function synchronizeTime({ serverTime, roundTripMs = 0 }) {
     const wasSynchronized = time.isSynchronized();
-    const correctionMs = time.synchronize(serverTime, roundTripMs);
+    const correctionMs = time.applyServerTime(serverTime, roundTripMs);
     if (correctionMs === null) return false;
     if (!wasSynchronized) recorder.backdateRecords(correctionMs);
     scheduler.handleTimeChange();

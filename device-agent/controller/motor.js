@@ -7,7 +7,7 @@ const REVERSAL_REST_MS = 500;
  * Drives the two outputs and tracks the position by time. A move is what a command or a rule asks
  * for; a run is one period with an output on. A move from an uncertain position takes two runs.
  */
-export function createMotor({ state, time, outputs, schedule, saveState }) {
+export function createMotor({ state, time, outputs, scheduleTransaction, saveState }) {
   const { motor } = state;
   let move = null;
   let run = null;
@@ -95,7 +95,7 @@ export function createMotor({ state, time, outputs, schedule, saveState }) {
       turnOffOutput();
       const restMs = getReversalDelayMs();
       if (restMs > 0) {
-        cancelTimeout = schedule(startRun, restMs);
+        cancelTimeout = scheduleTransaction(startRun, restMs);
         return;
       }
     }
@@ -114,7 +114,7 @@ export function createMotor({ state, time, outputs, schedule, saveState }) {
       positionPct: motor.positionPct,
       startUptime: time.getUptime(),
     };
-    cancelTimeout = schedule(completeRun, durationMs);
+    cancelTimeout = scheduleTransaction(completeRun, durationMs);
   }
 
   /** Continues an automatic move after its first interruption, and ends any other. */

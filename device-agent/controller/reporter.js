@@ -16,7 +16,7 @@ const isReportDue = (state, reportedState) =>
   Math.abs(toHundredths(state.tempC - reportedState.tempC)) >= TEMPERATURE_STEP_HUNDREDTHS;
 
 /** Returns a function that calls `onStateChange` if the state has changed enough to report. */
-export function createReporter({ getState, schedule, onStateChange }) {
+export function createReporter({ getState, scheduleTransaction, onStateChange }) {
   let reportedState = getState();
   let cancelPositionReport = () => {};
 
@@ -24,7 +24,7 @@ export function createReporter({ getState, schedule, onStateChange }) {
     reportedState = getState();
     cancelPositionReport();
     if (reportedState.motorState !== 'stopped') {
-      cancelPositionReport = schedule(reportState, POSITION_REPORT_INTERVAL_MS);
+      cancelPositionReport = scheduleTransaction(reportState, POSITION_REPORT_INTERVAL_MS);
     }
     onStateChange(reportedState);
   }

@@ -6,7 +6,7 @@ const CATCH_UP_WINDOW_MS = 24 * 60 * MINUTE_MS;
 const OCCURRENCE_RETENTION_MS = 2 * CATCH_UP_WINDOW_MS;
 
 /** Fires timers, the returns of timed ones, and the latching one that an outage skipped. */
-export function createScheduler({ state, time, motor, schedule, runRule }) {
+export function createScheduler({ state, time, motor, scheduleTransaction, runRule }) {
   const { scheduler } = state;
   let cancelCheck = () => {};
   let catchUpStartUptime = null;
@@ -40,7 +40,7 @@ export function createScheduler({ state, time, motor, schedule, runRule }) {
 
   function scheduleReturn(pendingReturn) {
     const delayMs = time.isKnown() ? pendingReturn.dueTime - time.getTime() : 0;
-    if (delayMs > 0) schedule(() => runReturn(pendingReturn), delayMs);
+    if (delayMs > 0) scheduleTransaction(() => runReturn(pendingReturn), delayMs);
     else runReturn(pendingReturn);
   }
 
@@ -100,13 +100,16 @@ export function createScheduler({ state, time, motor, schedule, runRule }) {
     // Two are current when a daylight-saving change moves one onto the other.
     occurrences.filter(({ at }) => now - at < MINUTE_MS).forEach(fireOccurrence);
     cancelCheck();
-    cancelCheck = schedule(checkTimers, now - (now % MINUTE_MS) + MINUTE_MS - time.getTime());
+    cancelCheck = scheduleTransaction(
+      checkTimers,
+      now - (now % MINUTE_MS) + MINUTE_MS - time.getTime(),
+    );
   }
 
   /** The first check waits for the configuration: a missed timer may have been deleted since. */
   function handleTimeChange() {
     if (hasCheckedTimers) checkTimers();
-    else schedule(checkTimers, CONFIG_WAIT_MS);
+    else scheduleTransaction(checkTimers, CONFIG_WAIT_MS);
   }
 
   return {

@@ -30,7 +30,7 @@ export function createTimeSource({ clock, hasRealTimeClock, lastRecordTime }) {
     mayHavePassed: (deadline) => getTime() + uncertaintyMs > deadline,
 
     /** Returns how far the time moved, or null when the round trip was too long to be of use. */
-    synchronize(serverTime, roundTripMs) {
+    applyServerTime(serverTime, roundTripMs) {
       if (roundTripMs > MAX_ROUND_TRIP_MS) return null;
       const correctionMs = serverTime - getTime();
       offsetMs += correctionMs;

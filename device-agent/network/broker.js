@@ -26,7 +26,7 @@ const WEBSOCKET_STREAM_OPTIONS = {
 
 /**
  * Keeps an MQTT connection open until `close()`. For each connection it calls
- * `openSession({send, disconnect})`, which returns `{handleMessage, close}`.
+ * `openSession({sendMessage, disconnect})`, which returns `{handleMessage, close}`.
  *
  * Each attempt has its own client, so no message of one connection is replayed on the next. The
  * WebSocket transport (ws) sets TCP_NODELAY.
@@ -36,7 +36,7 @@ export function connectToBroker({ brokerUrl, serial, secret, logger, openSession
   let retryTimeout;
   let closeConnection;
 
-  function connect() {
+  function openConnection() {
     let session = null;
     let isClosed = false;
     const client = mqtt.connect(brokerUrl, {
@@ -62,10 +62,10 @@ export function connectToBroker({ brokerUrl, serial, secret, logger, openSession
       const backoffMs = Math.round(computeBackoffMs(failureCount));
       failureCount += 1;
       logger.warn({ reason, backoffMs }, 'Disconnected from the broker');
-      retryTimeout = setTimeout(connect, backoffMs);
+      retryTimeout = setTimeout(openConnection, backoffMs);
     }
 
-    function send(message) {
+    function sendMessage(message) {
       client.publish(getUplinkTopic(serial), JSON.stringify(message), { qos: 1 });
     }
 
@@ -74,7 +74,7 @@ export function connectToBroker({ brokerUrl, serial, secret, logger, openSession
     client.on('connect', () => {
       client.subscribe(getDownlinkTopic(serial), { qos: 1 }, (error) => {
         if (error) disconnect(error.message);
-        else if (!isClosed) session = openSession({ send, disconnect });
+        else if (!isClosed) session = openSession({ sendMessage, disconnect });
       });
     });
     client.on('message', (_topic, payload) => {
@@ -86,7 +86,7 @@ export function connectToBroker({ brokerUrl, serial, secret, logger, openSession
     });
   }
 
-  connect();
+  openConnection();
   return {
     close() {
       clearTimeout(retryTimeout);

@@ -9,7 +9,15 @@ const MIN_REPORT_INTERVAL_MS = 50;
  * The unit's side of docs/protocol.md, for one connection. Time synchronization runs on the
  * controller's `clock`; timeouts that concern the network run on the process's own.
  */
-export function createSession({ controller, storage, clock, firmware, logger, send, disconnect }) {
+export function createSession({
+  controller,
+  storage,
+  clock,
+  firmware,
+  logger,
+  sendMessage,
+  disconnect,
+}) {
   let config = null;
   let timeRequest = null;
   let timeRequestCount = 0;
@@ -23,7 +31,7 @@ export function createSession({ controller, storage, clock, firmware, logger, se
 
   function sendBatch({ batchId, records }) {
     const { deviceId } = config;
-    send({
+    sendMessage({
       type: 'record_batch',
       deviceId,
       batchId,
@@ -35,13 +43,13 @@ export function createSession({ controller, storage, clock, firmware, logger, se
     clearTimeout(reportTimeout);
     reportTimeout = null;
     nextReportUptime = performance.now() + MIN_REPORT_INTERVAL_MS;
-    send({ ...message, state: controller.getState() });
+    sendMessage({ ...message, state: controller.getState() });
   }
 
   function requestTime() {
     timeRequestCount += 1;
     timeRequest = { id: timeRequestCount, uptime: clock.performance.now() };
-    send({ type: 'time_request', requestId: timeRequest.id });
+    sendMessage({ type: 'time_request', requestId: timeRequest.id });
   }
 
   function handleTimeResponse({ requestId, serverTime }) {
@@ -49,7 +57,8 @@ export function createSession({ controller, storage, clock, firmware, logger, se
     const roundTripMs = clock.performance.now() - timeRequest.uptime;
     timeRequest = null;
     if (!controller.synchronizeTime({ serverTime, roundTripMs })) return requestTime();
-    if (!hasSentHandshake) send({ type: 'handshake', protocolVersion: PROTOCOL_VERSION, firmware });
+    if (!hasSentHandshake)
+      sendMessage({ type: 'handshake', protocolVersion: PROTOCOL_VERSION, firmware });
     hasSentHandshake = true;
   }
 

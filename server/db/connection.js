@@ -60,7 +60,7 @@ export function throwUnavailable(cause) {
   throw Object.assign(new ApiError('unavailable'), { cause });
 }
 
-/** PostgreSQL has rolled back the loser of a deadlock, so repeating it is safe. */
+/** PostgreSQL rolls back a transaction that it aborts for a deadlock, so repeating it is safe. */
 export const retryOnDeadlock = (runQueries) =>
   runQueries().catch((error) => {
     if (error.cause?.code !== DEADLOCK_CODE) throw error;

@@ -138,7 +138,7 @@ export function createCommandService({ db, bus, clock }) {
       const row = await (kind === 'stop' ? dispatchStop(request) : dispatchCommand(request));
       if (!row) return getStoredCommand(request);
 
-      // Aedes writes in the next turn of the event loop, and its write is the urgent one.
+      // Aedes writes in the next turn of the event loop, and should precede the push and the response.
       await setImmediate();
       const command = serializeCommand(row.command);
       bus.pushToAccount(device.ownerId, { type: 'command', command });

@@ -8,7 +8,7 @@ import { hashToken } from './secrets.js';
 const WINDOW_S = 15 * 60;
 const MAX_SIGN_UPS = 50;
 const MAX_FAILURES = 10;
-// Higher for a key that strangers share, so that one of them cannot easily lock the others out.
+// Higher for a key that several users share, so that one of them cannot easily lock the others out.
 const MAX_SHARED_FAILURES = 100;
 
 function throwIfExceeded(counter, maxCount) {

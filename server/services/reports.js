@@ -65,7 +65,7 @@ function buildCommandUpdate(db, updatedUnits) {
     .returning(getTableColumns(commands));
 }
 
-/** One statement, so that nobody sees an acknowledgement without the state that came with it. */
+/** One statement, so that no query reads an acknowledgement without the state that came with it. */
 function prepareUpdate(db) {
   const updatedUnits = db.$with('updated_units').as(buildUnitUpdate(db));
   const updatedCommands = db.$with('updated_commands').as(buildCommandUpdate(db, updatedUnits));

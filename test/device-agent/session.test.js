@@ -37,7 +37,7 @@ function startAgent(t, options) {
     const messages = [];
     const disconnect = t.mock.fn();
     const session = agent.openSession({
-      send: (message) => messages.push(uplinkSchema.parse(message)),
+      sendMessage: (message) => messages.push(uplinkSchema.parse(message)),
       disconnect,
     });
     const getMessages = (type) => messages.filter((message) => message.type === type);
@@ -48,14 +48,14 @@ function startAgent(t, options) {
     return { ...session, messages, disconnect, getMessages, answerTimeRequest };
   }
 
-  function connect(configChanges) {
+  function completeHandshake(configChanges) {
     const connection = openConnection();
     connection.answerTimeRequest();
     connection.handleMessage({ ...CONFIG, ...configChanges });
     return connection;
   }
 
-  return { clock, agent, sensor, storage, openConnection, connect };
+  return { clock, agent, sensor, storage, openConnection, completeHandshake };
 }
 
 const buildMove = (sequence) => ({
@@ -83,8 +83,8 @@ test('a connection starts with the time, then the handshake, then the state', as
 });
 
 test('the time is requested every minute, and again after a slow response', (t) => {
-  const { clock, connect } = startAgent(t);
-  const connection = connect();
+  const { clock, completeHandshake } = startAgent(t);
+  const connection = completeHandshake();
   clock.tick(75_000);
   assert.equal(connection.getMessages('time_request').length, 2);
   connection.answerTimeRequest();
@@ -101,18 +101,18 @@ test('a handshake without an answer ends the connection', (t) => {
 });
 
 test('an older configuration applies only as the first of a connection', (t) => {
-  const { agent, connect } = startAgent(t);
-  const connection = connect();
+  const { agent, completeHandshake } = startAgent(t);
+  const connection = completeHandshake();
   connection.handleMessage({ ...CONFIG, version: 4 });
   assert.equal(agent.getState().configVersion, 5);
   connection.close();
-  connect({ version: 4 });
+  completeHandshake({ version: 4 });
   assert.equal(agent.getState().configVersion, 4);
 });
 
 test('a command is acknowledged once, with the new state in place of a report', (t) => {
-  const { clock, connect } = startAgent(t);
-  const connection = connect();
+  const { clock, completeHandshake } = startAgent(t);
+  const connection = completeHandshake();
   const command = buildMove(1);
   connection.messages.length = 0;
   connection.handleMessage(command);
@@ -123,9 +123,9 @@ test('a command is acknowledged once, with the new state in place of a report', 
 });
 
 test('sequence numbers start over on a new connection', (t) => {
-  const { connect } = startAgent(t);
+  const { completeHandshake } = startAgent(t);
   for (const sequence of [8, 1]) {
-    const connection = connect();
+    const connection = completeHandshake();
     connection.handleMessage(buildMove(sequence));
     assert.equal(connection.getMessages('command_ack')[0].failureReason, null);
     connection.close();
@@ -145,14 +145,14 @@ test("a record from before the connection is sent in the server's time", async (
 });
 
 test('a batch is sent again, unchanged, until the server acknowledges it', async (t) => {
-  const { clock, storage, connect } = startAgent(t);
-  const firstConnection = connect();
+  const { clock, storage, completeHandshake } = startAgent(t);
+  const firstConnection = completeHandshake();
   await clock.tickAsync(11_000);
   const [batch, ...repeats] = firstConnection.getMessages('record_batch');
   assert.deepEqual(repeats, [batch]);
   firstConnection.close();
 
-  const secondConnection = connect();
+  const secondConnection = completeHandshake();
   await clock.tickAsync(100);
   secondConnection.handleMessage({ type: 'record_ack', batchId: batch.batchId });
   await clock.tickAsync(30_000);
@@ -161,12 +161,12 @@ test('a batch is sent again, unchanged, until the server acknowledges it', async
 });
 
 test('records of one claim are never sent under the next', async (t) => {
-  const { clock, sensor, connect } = startAgent(t);
-  connect().close();
+  const { clock, sensor, completeHandshake } = startAgent(t);
+  completeHandshake().close();
   await clock.tickAsync(1000);
   sensor.setTemperature(25);
   const deviceId = randomUUID();
-  const connection = connect({ deviceId });
+  const connection = completeHandshake({ deviceId });
   await clock.tickAsync(3000);
   const [batch] = connection.getMessages('record_batch');
   assert.equal(batch.deviceId, deviceId);
@@ -179,8 +179,8 @@ test('records of one claim are never sent under the next', async (t) => {
 test('a temperature that changes every 5 ms is reported 20 times a second', async (t) => {
   let sampleCount = 0;
   const sensor = createSimulatedSensor(() => 20 + 0.2 * (sampleCount++ % 2));
-  const { clock, connect } = startAgent(t, { sensor, sampleIntervalMs: 5 });
-  const connection = connect();
+  const { clock, completeHandshake } = startAgent(t, { sensor, sampleIntervalMs: 5 });
+  const connection = completeHandshake();
   await clock.tickAsync(1999);
   assert.equal(connection.getMessages('state_report').length, 40);
 
@@ -190,8 +190,8 @@ test('a temperature that changes every 5 ms is reported 20 times a second', asyn
 });
 
 test('a closed session sends nothing', async (t) => {
-  const { clock, sensor, connect } = startAgent(t);
-  const connection = connect();
+  const { clock, sensor, completeHandshake } = startAgent(t);
+  const connection = completeHandshake();
   connection.close();
   connection.messages.length = 0;
   sensor.setTemperature(30);

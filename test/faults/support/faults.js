@@ -3,7 +3,7 @@ import { COMMAND_TIMEOUT_MS } from '@pushrod/domain/limits';
 
 const PAST_DEADLINE_MS = COMMAND_TIMEOUT_MS + 2000;
 
-async function holdTraffic(proxy, side, durationMs) {
+async function delayTraffic(proxy, side, durationMs) {
   proxy.pauseTraffic(side);
   await sleep(durationMs);
   proxy.resumeTraffic();
@@ -23,8 +23,8 @@ async function restartServer(stack, signal) {
 /** Each takes the stack and a random duration, and resolves when its cause has ended. */
 export const QUICK_FAULTS = {
   delayDownlink: ({ link }, durationMs) =>
-    holdTraffic(link, 'server', PAST_DEADLINE_MS + durationMs),
-  halfOpenAtServer: ({ link }) => link.abandonConnections('client'),
+    delayTraffic(link, 'server', PAST_DEADLINE_MS + durationMs),
+  abandonServerSocket: ({ link }) => link.abandonConnections('client'),
   cutLink: ({ link }, durationMs) => cutTraffic(link, durationMs),
   cutDatabase: ({ databaseProxy }, durationMs) => cutTraffic(databaseProxy, durationMs),
   killServer: (stack) => restartServer(stack, 'SIGKILL'),
@@ -43,8 +43,9 @@ export const QUICK_FAULTS = {
 
 export const ALL_FAULTS = {
   ...QUICK_FAULTS,
-  delayUplink: ({ link }, durationMs) => holdTraffic(link, 'client', PAST_DEADLINE_MS + durationMs),
-  halfOpenAtUnit: ({ link }) => link.abandonConnections('server'),
-  silenceDatabase: ({ databaseProxy }) => databaseProxy.abandonConnections(),
+  delayUplink: ({ link }, durationMs) =>
+    delayTraffic(link, 'client', PAST_DEADLINE_MS + durationMs),
+  abandonUnitSocket: ({ link }) => link.abandonConnections('server'),
+  abandonDatabaseConnections: ({ databaseProxy }) => databaseProxy.abandonConnections(),
   terminateServer: (stack) => restartServer(stack, 'SIGTERM'),
 };

@@ -5,8 +5,8 @@ import { FIRING_EVENT, waitForRecovery } from './stack.js';
 const REVERSAL_REST_MS = 500;
 /** The log has the system clock's time, and the agent goes by the monotonic clock. */
 const CLOCK_TOLERANCE_MS = 30;
-/** A move that arrives in time may still wait for the reversal rest and for a disk write. */
-const START_TOLERANCE_MS = REVERSAL_REST_MS + 1000;
+/** A move that arrives in time may still wait for a disk write. */
+const START_TOLERANCE_MS = 1000;
 /** The unit's time may lag by the longest round trip that it accepts. */
 const RECORD_TIME_TOLERANCE_MS = 3000;
 
@@ -89,7 +89,7 @@ function assertReadingsStoredOnce(readings, samples) {
 }
 
 async function assertRecordsStoredOnce({ agentConfig, sensorFeed, queryRows }) {
-  await sensorFeed.finish();
+  await sensorFeed.finishFeed();
   await waitForRecovery(() => !hasBacklog(agentConfig));
   const readings = await queryRows('select at, temp_c as "tempC" from readings order by at');
   const firings = await queryRows(

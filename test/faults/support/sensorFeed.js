@@ -47,7 +47,7 @@ export function startSensorFeed(sensorPath, getTemperature) {
     close: () => clearInterval(interval),
 
     /** Resolves once the last sample was processed. Further reads find an empty file. */
-    finish: () => new Promise((resolve) => (handleFinish = resolve)),
+    finishFeed: () => new Promise((resolve) => (handleFinish = resolve)),
 
     /** Call when the reader was killed, perhaps before it had stored the last sample. */
     repeatSample() {
