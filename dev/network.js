@@ -1,11 +1,24 @@
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
 import net from 'node:net';
 import { networkInterfaces } from 'node:os';
 
+// Below the ephemeral range, from which the kernel could give the port to another socket before
+// the caller binds it, or while the caller restarts.
+const FIRST_PORT = 12_000;
+const PORT_COUNT = 20_000;
+
+let portIndex = randomInt(PORT_COUNT);
+
 export async function findFreePort() {
-  const server = net.createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address();
+  const port = FIRST_PORT + (portIndex++ % PORT_COUNT);
+  const server = net.createServer().listen(port, '127.0.0.1');
+  try {
+    await once(server, 'listening');
+  } catch (error) {
+    if (error.code !== 'EADDRINUSE') throw error;
+    return findFreePort();
+  }
   await once(server.close(), 'close');
   return port;
 }

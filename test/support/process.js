@@ -31,7 +31,7 @@ export function startProcess(command, args, env) {
     waitForOutput: (pattern) =>
       waitUntil(() => {
         if (child.exitCode !== null)
-          throw new Error(`${args[0]} exited with code ${child.exitCode}`);
+          throw new Error(`${child.spawnargs.join(' ')} exited with code ${child.exitCode}`);
         return logLines.join('\n').match(pattern);
       }, START_TIMEOUT_MS),
 
